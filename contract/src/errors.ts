@@ -21,6 +21,7 @@ export const PROBLEMS = {
   action_unavailable: [422, 'This action is not available in the current status'],
   checklist_unfinished: [422, 'Finish the checklist first'],
   signature_missing: [422, 'A signature is needed first'],
+  no_address: [422, 'This user cannot be reached by mail or SMS'],
   last_administrator: [422, 'The last administrator cannot be disabled or demoted'],
   too_large: [413, 'The request is too large'],
   unsupported_media: [415, 'This kind of file is not supported'],

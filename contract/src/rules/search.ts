@@ -1,5 +1,6 @@
 import type { FieldDef } from '../model/field';
 import type { DataItem } from '../model/item';
+import type { Person } from '../model/user';
 
 const BEYOND_ASCII = /[\u0080-\uffff]/;
 const ACCENTS = /[\u0300-\u036f]/g;
@@ -68,3 +69,10 @@ export function searchNeedles(query: string): string[] | null {
 
 export const matchesSearch = (searchText: string, needles: readonly string[] | null): boolean =>
   needles !== null && needles.every((needle) => searchText.includes(needle));
+
+export function searchPeople(people: readonly Person[], query: string): Person[] {
+  const needles = searchNeedles(query);
+  return people.filter(({ userId, name, role }) =>
+    matchesSearch(` ${wordsOf(`${userId} ${name} ${role}`)}`, needles),
+  );
+}

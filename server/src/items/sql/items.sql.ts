@@ -1,0 +1,104 @@
+import type { DataItem } from '@pindocket/contract';
+import { sql } from 'kysely';
+import { PREPARED, jsonb } from '../../database/connect';
+import { isUniqueViolation } from '../../database/failures';
+import { oneOf } from '../../database/oneOf';
+import type { Database } from '../../database/tables';
+import { sequencesIn } from '../itemIds';
+import type { ItemService, ItemStore } from '../items.store';
+import { tagTaken } from '../tags';
+import { type Sql, inService, indexed } from './expressions';
+import { listRows } from './list';
+import { addPartition, tunePartitions } from './partitions';
+import { type ItemRow, foldedUnlessAscii, itemFrom, rowFrom } from './rows';
+import { whereFor } from './where';
+
+const LOCKS = { update: sql`for no key update`, share: sql`for share` };
+
+const asRows = (service: ItemService, items: readonly DataItem[]) =>
+  sql`jsonb_populate_recordset(null::items, ${jsonb(items.map((item) => rowFrom(service, item)))})`;
+
+async function write(db: Database, service: ItemService, statement: Sql): Promise<void> {
+  await statement.execute(db).catch((error: unknown) => {
+    throw isUniqueViolation(error) ? tagTaken(service) : error;
+  });
+}
+
+export const itemsSql = (db: Database): ItemStore => ({
+  async find(service, ids, lock) {
+    const sequences = sequencesIn(service, ids);
+    if (sequences.length === 0) return [];
+    const { rows } = await sql<ItemRow>`
+      select record, revision from items where ${inService(service)} and sequence ${oneOf(sequences)}
+      order by sequence ${lock ? LOCKS[lock] : sql``} ${PREPARED}`.execute(db);
+    return rows.map(itemFrom);
+  },
+
+  list: async (query, page) => (await listRows(db, query, page)).map(itemFrom),
+
+  async count(query, cap) {
+    const { rows } = await sql<{ count: number }>`
+      select count(*) from (select from items where ${whereFor(query)} limit ${cap}) as capped`.execute(
+      db,
+    );
+    return rows[0]?.count ?? 0;
+  },
+
+  async revisions(query, limit) {
+    const { rows } = await sql<{ sequence: number; revision: number }>`
+      select sequence, revision from items where ${whereFor(query)}
+      order by sequence desc limit ${limit}`.execute(db);
+    return rows.map(({ sequence, revision }) => [sequence, revision]);
+  },
+
+  async nextSequences(count) {
+    const { rows } = await sql<{ nextval: number }>`
+      select nextval('item_sequence') from generate_series(1, ${count}) ${PREPARED}`.execute(db);
+    return rows.map(({ nextval }) => nextval);
+  },
+
+  insert: async (service, items) =>
+    write(db, service, sql`insert into items select * from ${asRows(service, items)} ${PREPARED}`),
+
+  update: async (service, items) =>
+    write(
+      db,
+      service,
+      sql`
+        update items
+        set (revision, deleted, status, tag_key, search_text, folded, record) =
+          (new.revision, new.deleted, new.status, new.tag_key, new.search_text, new.folded, new.record)
+        from ${asRows(service, items)} as new
+        where items.${inService(service)} and items.sequence = new.sequence
+          and items.sequence ${oneOf(items.map(({ sequence }) => sequence))}
+        ${items.length === 1 ? PREPARED : sql``}`,
+    ),
+
+  async raiseRevision(service, { sequence }) {
+    await sql`
+      update items set revision = revision + 1 where ${inService(service)} and sequence = ${sequence}
+      ${PREPARED}`.execute(db);
+  },
+
+  async retitle(service, lookup, targets) {
+    const key = sql`${sql.lit(lookup.key)}::text`;
+    const titles = targets.map(({ id, title }) => ({
+      id,
+      title,
+      fold: title && foldedUnlessAscii(title),
+    }));
+    await sql`
+      update items set
+        revision = revision + 1,
+        record = jsonb_set(record, '{lookupTitles}',
+          jsonb_strip_nulls((record -> 'lookupTitles') || jsonb_build_object(${key}, target.title))),
+        folded = nullif(
+          jsonb_strip_nulls(coalesce(folded, '{}') || jsonb_build_object(${key}, target.fold)), '{}')
+      from jsonb_to_recordset(${jsonb(titles)}) as target (id text, title text, fold text)
+      where ${inService(service)} and ${indexed(lookup)} = target.id
+        and ${indexed(lookup)} ${oneOf(targets.map(({ id }) => id))}`.execute(db);
+  },
+
+  addService: (service) => addPartition(db, service),
+  tune: () => tunePartitions(db),
+});

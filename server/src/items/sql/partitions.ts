@@ -1,0 +1,82 @@
+import { hash } from 'node:crypto';
+import { setTimeout } from 'node:timers/promises';
+import { filterableFields } from '@pindocket/contract';
+import { sql } from 'kysely';
+import { configurationSql } from '../../configuration/configuration.sql';
+import type { Database } from '../../database/tables';
+import type { ItemService } from '../items.store';
+import { type Sql, indexed } from './expressions';
+
+const FIELD_INDEX_PREFIX = 'field_';
+const TUNING_LOCK = sql`hashtext('pindocket tuning')`;
+
+const partitionName = (service: ItemService) => `items_of_${service.id}`;
+const partitionOid = (service: ItemService) =>
+  sql`to_regclass(quote_ident(${partitionName(service)}))`;
+
+/** One index a field, by a name that changes whenever its definition does. */
+function wantedIndexes(db: Database, service: ItemService): Map<string, Sql> {
+  return new Map(
+    filterableFields(service).map((field) => {
+      const definition = sql`${sql.id(partitionName(service))} ((${indexed(field)}), sequence desc)`;
+      const digest = hash('sha1', definition.compile(db).sql).slice(0, 12);
+      return [`${FIELD_INDEX_PREFIX}${field.key}_${digest}`, definition];
+    }),
+  );
+}
+
+export async function addPartition(db: Database, service: ItemService): Promise<void> {
+  const existing = await sql`select where ${partitionOid(service)} is not null`.execute(db);
+  if (existing.rows.length > 0) return;
+  const partition = sql.id(partitionName(service));
+  // Attaching takes a lighter lock than "partition of", which would stop every other service.
+  const statements = [
+    sql`create table ${partition} (like items) with (fillfactor = 90)`,
+    sql`alter table items attach partition ${partition} for values in (${sql.lit(service.id)})`,
+    ...[...wantedIndexes(db, service)].map(
+      ([name, on]) => sql`create index ${sql.id(name)} on ${on}`,
+    ),
+  ];
+  await sql.join(statements, sql`; `).execute(db);
+}
+
+async function tunePartition(db: Database, service: ItemService) {
+  const missing = wantedIndexes(db, service);
+  const existing = await sql<{ name: string; valid: boolean }>`
+    select relname as name, indisvalid as valid from pg_index join pg_class on pg_class.oid = indexrelid
+    where indrelid = ${partitionOid(service)} and starts_with(relname, ${FIELD_INDEX_PREFIX})`.execute(
+    db,
+  );
+  for (const { name, valid } of existing.rows) {
+    if (!valid || !missing.delete(name))
+      await sql`drop index concurrently ${sql.id(name)}`.execute(db);
+  }
+  for (const [name, on] of missing) {
+    await sql`create index concurrently ${sql.id(name)} on ${on}`.execute(db);
+  }
+  const outgrown = await sql`
+    select from pg_class where oid = ${partitionOid(service)}
+      and pg_relation_size(oid) > 1.1 * relpages * current_setting('block_size')::bigint`.execute(
+    db,
+  );
+  if (missing.size > 0 || outgrown.rows.length > 0) {
+    await sql`analyze ${sql.id(partitionName(service))}`.execute(db);
+  }
+}
+
+/** One server at a time brings every partition's indexes into line with the stored configuration. */
+export const tunePartitions = (pool: Database): Promise<void> =>
+  pool.connection().execute(async (db) => {
+    // Waiting inside PostgreSQL would hold a snapshot, which the other server's build waits for in turn.
+    while (
+      (await sql`select where pg_try_advisory_lock(${TUNING_LOCK})`.execute(db)).rows.length === 0
+    ) {
+      await setTimeout(200);
+    }
+    try {
+      const { configuration } = await configurationSql(db).load();
+      for (const service of configuration.services) await tunePartition(db, service);
+    } finally {
+      await sql`select pg_advisory_unlock(${TUNING_LOCK})`.execute(db);
+    }
+  });

@@ -1,0 +1,25 @@
+import closeWithGrace from 'close-with-grace';
+import { buildServer } from './buildServer';
+import { describeStartFailure } from './database/failures';
+import { openBackend } from './openBackend';
+import { loadSettings } from './settings';
+
+const SHUTDOWN_GRACE_MS = 25_000;
+
+try {
+  const settings = loadSettings();
+  const backend = await openBackend(settings);
+  const server = await buildServer(backend);
+  closeWithGrace({ delay: SHUTDOWN_GRACE_MS }, async ({ err }) => {
+    if (err) server.log.error({ err }, 'Stopping after an unexpected error');
+    await server.close();
+    await backend.close();
+  });
+  if (!backend.mail && !backend.sms) {
+    server.log.warn('Neither SMTP_URL nor SMS_URL is set, so no sign-in code can be sent');
+  }
+  await server.listen({ host: settings.host, port: settings.port });
+} catch (error) {
+  process.stderr.write(`${describeStartFailure(error)}\n`);
+  process.exit(1);
+}

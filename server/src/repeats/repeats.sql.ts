@@ -1,0 +1,27 @@
+import { PREPARED } from '../database/connect';
+import type { Database } from '../database/tables';
+import type { RepeatStore } from './repeats.store';
+
+export const repeatsSql = (db: Database): RepeatStore => ({
+  async record(userId, key, { fingerprint, answer }) {
+    const { numInsertedOrUpdatedRows } = await db
+      .insertInto('repeats')
+      .values({ user_id: userId, key, fingerprint, answer: JSON.stringify(answer ?? null) })
+      .onConflict((conflict) => conflict.doNothing())
+      .modifyEnd(PREPARED)
+      .executeTakeFirstOrThrow();
+    return numInsertedOrUpdatedRows === 1n;
+  },
+
+  find: (userId, key) =>
+    db
+      .selectFrom('repeats')
+      .select(['fingerprint', 'answer'])
+      .where('user_id', '=', userId)
+      .where('key', '=', key)
+      .executeTakeFirst(),
+
+  async forgetBefore(moment) {
+    await db.deleteFrom('repeats').where('created_at', '<', moment).execute();
+  },
+});

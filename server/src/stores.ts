@@ -1,0 +1,23 @@
+import type { ConfigurationStore } from './configuration/configuration.store';
+import type { HistoryStore } from './history/history.store';
+import type { ItemStore } from './items/items.store';
+import type { PartStore } from './parts/parts.store';
+import type { PositionStore } from './positions/positions.store';
+import type { RepeatStore } from './repeats/repeats.store';
+import type { CodeStore } from './sessions/codes.store';
+import type { SessionStore } from './sessions/sessions.store';
+
+export interface Stores {
+  configuration: ConfigurationStore;
+  codes: CodeStore;
+  sessions: SessionStore;
+  items: ItemStore;
+  parts: PartStore;
+  history: HistoryStore;
+  repeats: RepeatStore;
+  positions: PositionStore;
+  /** All of the work's writes happen, or none. Inside a transaction, it joins that one. */
+  transaction<Result>(work: (stores: Stores) => Promise<Result>): Promise<Result>;
+  /** Runs once the transaction has committed, or at once outside one. */
+  afterCommit(effect: () => void): void;
+}

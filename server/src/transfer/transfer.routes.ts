@@ -1,0 +1,3 @@
+import type { Api } from '../http/api';
+
+export function serveTransfer(_api: Api): void {}
