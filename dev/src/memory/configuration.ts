@@ -1,0 +1,16 @@
+import {
+  type ConfigurationStore,
+  type ConfigurationVersion,
+  EMPTY_CONFIGURATION,
+} from '@pindocket/server/configuration/configuration.store';
+import type { OpenTable } from './tables';
+
+export function configurationInMemory(open: OpenTable): ConfigurationStore {
+  const table = open<ConfigurationVersion>('configuration');
+  const stored = () => table.get('current') ?? { version: 0, configuration: EMPTY_CONFIGURATION };
+  return {
+    version: async () => stored().version,
+    load: async () => stored(),
+    save: async ({ version, configuration }) => table.set('current', { version, configuration }),
+  };
+}
