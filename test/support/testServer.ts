@@ -37,7 +37,7 @@ export async function startTestServer(kind = 'postgres', { configuration = site(
   const backend = { ...opened, mail: sender, sms: sender };
   const { stores } = backend;
 
-  const configure = (change) =>
+  const configure = async (change) =>
     applyConfiguration(stores, parseConfiguration(configurationChangeSchema, change));
   await configure(configuration);
   const app = await buildServer(backend);
