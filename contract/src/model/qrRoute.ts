@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { dataItemSchema } from './item';
 import { keySchema, textSchema } from './primitives';
 
 export const QR_ROUTE_KINDS = ['openItem', 'openService', 'runAction'] as const;
@@ -19,3 +20,18 @@ export const qrRouteSchema = z.strictObject({
     .default({}),
 });
 export type QrRoute = z.infer<typeof qrRouteSchema>;
+
+/** The most characters that any QR code holds. */
+export const MAX_SCAN_LENGTH = 7089;
+
+/** Where a scan leads. Finding an action does not run it. */
+export const scanTargetSchema = z.discriminatedUnion('kind', [
+  z.object({ kind: z.literal('openItem'), item: dataItemSchema }),
+  z.object({ kind: z.literal('runAction'), item: dataItemSchema, actionId: z.string() }),
+  z.object({
+    kind: z.literal('openService'),
+    serviceId: z.string(),
+    presetId: z.string().optional(),
+  }),
+]);
+export type ScanTarget = z.infer<typeof scanTargetSchema>;

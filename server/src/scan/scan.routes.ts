@@ -1,3 +1,7 @@
+import { routes } from '@pindocket/contract';
 import type { Api } from '../http/api';
+import { answerScan } from './answerScan';
 
-export function serveScan(_api: Api): void {}
+export function serveScan(api: Api): void {
+  api.handle(routes.resolveScan, ({ body }, call) => answerScan(call, body.text, body.serviceId));
+}
