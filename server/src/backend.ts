@@ -1,3 +1,5 @@
+import type { Server as SocketServer } from 'socket.io';
+import type { RunJobs } from './jobs/jobs.store';
 import type { MailSender } from './messaging/mail';
 import type { SmsSender } from './messaging/sms';
 import type { Settings } from './settings';
@@ -9,5 +11,8 @@ export interface Backend {
   stores: Stores;
   mail?: MailSender;
   sms?: SmsSender;
+  runJobs: RunJobs;
+  /** Makes these sockets one with those of the installation's other servers. */
+  shareSockets(sockets: SocketServer): Promise<void>;
   close(): Promise<void>;
 }

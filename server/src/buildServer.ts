@@ -14,7 +14,9 @@ import { serveOpenApi } from './http/openApi';
 import { answerNotFound, answerWithProblem } from './http/problems';
 import { serveInbox } from './inbox/inbox.routes';
 import { serveItems } from './items/items.routes';
+import { serveJobs } from './jobs/serveJobs';
 import { serveLayouts } from './layouts/layouts.routes';
+import { serveLive } from './live/serveLive';
 import { serveOffline } from './offline/offline.routes';
 import { servePositions } from './positions/positions.routes';
 import { serveRecords } from './records/records.routes';
@@ -39,6 +41,8 @@ const FEATURES: ((api: Api) => void | Promise<void>)[] = [
   serveRecords,
   serveTransfer,
   serveConsole,
+  serveLive,
+  serveJobs,
 ];
 
 /** The whole server on the given backend, not yet listening. Closing it leaves the backend open. */

@@ -1,9 +1,13 @@
 import type { ConfigurationStore } from './configuration/configuration.store';
 import type { HistoryStore } from './history/history.store';
+import type { MessageStore } from './inbox/messages.store';
 import type { ItemStore } from './items/items.store';
+import type { JobStore } from './jobs/jobs.store';
+import type { Signals } from './live/signals';
 import type { PartStore } from './parts/parts.store';
 import type { PositionStore } from './positions/positions.store';
 import type { RepeatStore } from './repeats/repeats.store';
+import type { ScheduleStore } from './schedules/schedules.store';
 import type { CodeStore } from './sessions/codes.store';
 import type { SessionStore } from './sessions/sessions.store';
 
@@ -16,8 +20,14 @@ export interface Stores {
   history: HistoryStore;
   repeats: RepeatStore;
   positions: PositionStore;
+  messages: MessageStore;
+  schedules: ScheduleStore;
+  jobs: JobStore;
+  signals: Signals;
   /** All of the work's writes happen, or none. Inside a transaction, it joins that one. */
   transaction<Result>(work: (stores: Stores) => Promise<Result>): Promise<Result>;
+  /** Runs as the transaction's last step, or at once outside one. */
+  beforeCommit(step: () => Promise<void>): Promise<void>;
   /** Runs once the transaction has committed, or at once outside one. */
   afterCommit(effect: () => void): void;
 }

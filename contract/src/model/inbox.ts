@@ -7,7 +7,12 @@ export const inboxMessageSchema = z.object({
   kind: z.enum(['forward', 'assignment', 'comment', 'status', 'created', 'announcement']),
   title: z.string(),
   body: z.string(),
+  fromName: z.string().optional(),
   itemRef: itemRefSchema.optional(),
+  /** Present while the user may read the item. */
+  itemTitle: z.string().optional(),
+  /** For one message that stands for many items: their service. */
+  serviceId: z.string().optional(),
   receivedAt: timestampSchema,
   read: z.boolean(),
 });

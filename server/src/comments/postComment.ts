@@ -1,4 +1,5 @@
 import { type Comment, type ParsedInput, Problem, type routes } from '@pindocket/contract';
+import { announceComment } from '../inbox/itemNews';
 import { openForContribution, recordContribution, timesOf } from '../parts/contributions';
 import type { Work } from '../rights/actor';
 
@@ -31,5 +32,6 @@ export async function postComment(
   };
   await stores.parts.put('comments', [{ record: comment, internal: {} }]);
   await recordContribution(work, opened, { kind: 'comment' });
+  await announceComment(work, opened, text);
   return comment;
 }

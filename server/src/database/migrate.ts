@@ -1,9 +1,10 @@
 import { Migrator } from 'kysely';
 import * as records from './migrations/001-records';
+import * as messages from './migrations/002-messages';
 import type { Database } from './tables';
 
 // A released migration never changes. Add the next one after the last.
-const MIGRATIONS = { '001-records': records };
+const MIGRATIONS = { '001-records': records, '002-messages': messages };
 
 /** Safe to run from several servers at once: the migrator holds a lock. */
 export async function migrate(db: Database): Promise<void> {

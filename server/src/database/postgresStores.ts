@@ -1,12 +1,17 @@
 import { configurationSql } from '../configuration/configuration.sql';
 import { historySql } from '../history/history.sql';
+import { messagesSql } from '../inbox/messages.sql';
 import { itemsSql } from '../items/sql/items.sql';
+import type { JobQueue } from '../jobs/jobQueue';
+import { newSignals } from '../live/signals';
 import { partsSql } from '../parts/parts.sql';
 import { positionsSql } from '../positions/positions.sql';
 import { repeatsSql } from '../repeats/repeats.sql';
+import { schedulesSql } from '../schedules/schedules.sql';
 import { codesSql } from '../sessions/codes.sql';
 import { sessionsSql } from '../sessions/sessions.sql';
 import type { Stores } from '../stores';
+import { NO_TRANSACTION, commitHooks } from './commitHooks';
 import { isDeadlock } from './failures';
 import type { Database } from './tables';
 
@@ -19,29 +24,41 @@ const tablesOn = (db: Database) => ({
   history: historySql(db),
   repeats: repeatsSql(db),
   positions: positionsSql(db),
+  messages: messagesSql(db),
+  schedules: schedulesSql(db),
 });
 
-async function transact<Result>(db: Database, work: (stores: Stores) => Promise<Result>) {
-  const effects: (() => void)[] = [];
-  const result = await db.transaction().execute((transaction) => {
-    const stores: Stores = {
-      ...tablesOn(transaction),
-      transaction: (inner) => inner(stores),
-      afterCommit: (effect) => effects.push(effect),
-    };
-    return work(stores);
-  });
-  for (const effect of effects) effect();
-  return result;
+export function postgresStores(db: Database, queue: JobQueue): Stores {
+  const signals = newSignals();
+
+  async function transact<Result>(work: (stores: Stores) => Promise<Result>) {
+    const { hooks, runLastSteps, runEffects } = commitHooks();
+    const result = await db.transaction().execute(async (transaction) => {
+      const stores: Stores = {
+        ...tablesOn(transaction),
+        ...hooks,
+        signals,
+        jobs: queue.storeOn(transaction, hooks),
+        transaction: (inner) => inner(stores),
+      };
+      const answer = await work(stores);
+      await runLastSteps();
+      return answer;
+    });
+    runEffects();
+    return result;
+  }
+
+  return {
+    ...tablesOn(db),
+    ...NO_TRANSACTION,
+    signals,
+    jobs: queue.storeOn(db, NO_TRANSACTION),
+    // Two items that name each other can deadlock when both are saved at once. The loser goes again.
+    transaction: (work) =>
+      transact(work).catch((error: unknown) => {
+        if (isDeadlock(error)) return transact(work);
+        throw error;
+      }),
+  };
 }
-
-export const postgresStores = (db: Database): Stores => ({
-  ...tablesOn(db),
-  // Two items that name each other can deadlock when both are saved at once. The loser goes again.
-  transaction: (work) =>
-    transact(db, work).catch((error: unknown) => {
-      if (isDeadlock(error)) return transact(db, work);
-      throw error;
-    }),
-  afterCommit: (effect) => effect(),
-});

@@ -2,6 +2,7 @@ import type { DataItem, HistoryEntry } from '@pindocket/contract';
 import type { Generated, Kysely } from 'kysely';
 import type { StoredConfiguration } from '../configuration/configuration.store';
 import type { StoredChange } from '../history/history.store';
+import type { MessageContent } from '../inbox/messages.store';
 import type { PartKind } from '../parts/parts.store';
 import type { SessionKind } from '../sessions/sessions.store';
 
@@ -65,6 +66,14 @@ export interface Tables {
     accuracy: number | null;
     at: Date;
   };
+  messages: {
+    user_id: string;
+    id: string;
+    sequence: Generated<number>;
+    read: Generated<boolean>;
+    content: MessageContent;
+  };
+  schedule_runs: { schedule_id: string; day: string };
 }
 
 export type Database = Kysely<Tables>;

@@ -1,4 +1,5 @@
 import { type DataItem, meetsConditions } from '@pindocket/contract';
+import { announceNewItems } from '../inbox/itemNews';
 import type { Part } from '../parts/parts.store';
 import type { Actor, Work } from '../rights/actor';
 import { withDerivedParts } from './derivedParts';
@@ -71,5 +72,6 @@ export async function insertItems(
   await stores.history.add(
     items.map(({ id }) => ({ itemId: id, kind, label, at, userId, changes: [] })),
   );
+  await announceNewItems(work, service, items, kind);
   return items;
 }

@@ -1,6 +1,7 @@
 import type { DataItem, HistoryEntry } from '@pindocket/contract';
 import { changesBetween } from '../history/changes';
 import type { StoredChange } from '../history/history.store';
+import { announceEdits } from '../inbox/itemNews';
 import type { Work } from '../rights/actor';
 import { writableFields } from './checkInput';
 import { withDerivedParts } from './derivedParts';
@@ -66,6 +67,7 @@ export async function updateItems(
     service,
     retitled.map(({ after }) => after),
   );
+  await announceEdits(work, service, steps, reason.kind);
   return items;
 }
 

@@ -25,5 +25,6 @@ export async function startSession(stores: Stores, wanted: NewSession): Promise<
 
 /** The one way in which sessions end before their time. */
 export async function revokeSessions(stores: Stores, match: SessionMatch): Promise<void> {
-  await stores.sessions.remove(match);
+  const sessionIds = await stores.sessions.remove(match);
+  stores.afterCommit(() => stores.signals.emit('revoked', sessionIds));
 }
