@@ -12,6 +12,8 @@ try {
   const server = await buildServer(backend);
   closeWithGrace({ delay: SHUTDOWN_GRACE_MS }, async ({ err }) => {
     if (err) server.log.error({ err }, 'Stopping after an unexpected error');
+    // A connection that is busy at this moment would otherwise be kept alive after its answer.
+    setInterval(() => server.server.closeIdleConnections(), 100).unref();
     await server.close();
     await backend.close();
   });

@@ -1,3 +1,4 @@
+import { fastifyCookie } from '@fastify/cookie';
 import { type Access, Problem } from '@pindocket/contract';
 import type { FastifyRequest } from 'fastify';
 import type { InstallationCache } from '../configuration/installation';
@@ -28,7 +29,7 @@ function credentialOf(request: FastifyRequest, access: Access): Credential | und
   // SameSite lets a sibling subdomain's page send the cookie, so writes check the origin as well.
   const isForeignWrite = request.method !== 'GET' && site !== 'same-origin';
   if (!cookie || access === 'phone' || isForeignWrite) return undefined;
-  const token = request.server.parseCookie(cookie)[CONSOLE_COOKIE];
+  const token = fastifyCookie.parse(cookie)[CONSOLE_COOKIE];
   return token ? { kind: 'console', token } : undefined;
 }
 
