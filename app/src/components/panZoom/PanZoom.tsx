@@ -41,7 +41,8 @@ function Surface(props: Omit<Props, 'contentSize'> & { stage: Stage }) {
   const x = useSharedValue(first.x);
   const y = useSharedValue(first.y);
   const width = useSharedValue(first.width);
-  const viewport = useMemo(() => ({ x, y, width, stage }), [x, y, width, stage]);
+  const focus = useSharedValue(middleOf(stage));
+  const viewport = useMemo(() => ({ x, y, width, focus, stage }), [x, y, width, focus, stage]);
   const gesture = useMemo(
     () => panZoomGesture(viewport, home, { onTap, onLongPress }),
     [viewport, home, onTap, onLongPress],

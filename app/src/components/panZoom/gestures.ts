@@ -40,6 +40,18 @@ function dragging(viewport: Viewport) {
     });
 }
 
+// The focus comes from the touches, since a pinch's own is not measured from the view everywhere.
+function pinching(viewport: Viewport) {
+  const { stage, focus } = viewport;
+  return Gesture.Pinch()
+    .onTouchesMove(({ allTouches: [one, other] }) => {
+      if (one && other) focus.set({ x: (one.x + other.x) / 2, y: (one.y + other.y) / 2 });
+    })
+    .onChange(({ scaleChange }) => {
+      jumpTo(viewport, zoomed(stage, frameOf(viewport), scaleChange, focus.get()));
+    });
+}
+
 /** Every callback here is a worklet, so moving the content never waits for JavaScript. */
 export function panZoomGesture(
   viewport: Viewport,
@@ -47,10 +59,6 @@ export function panZoomGesture(
   { onTap, onLongPress }: TouchHandlers,
 ) {
   const { stage } = viewport;
-
-  const pinch = Gesture.Pinch().onChange(({ scaleChange, focalX: x, focalY: y }) => {
-    jumpTo(viewport, zoomed(stage, frameOf(viewport), scaleChange, { x, y }));
-  });
 
   const doubleTap = Gesture.Tap()
     .numberOfTaps(2)
@@ -78,7 +86,7 @@ export function panZoomGesture(
     });
 
   return Gesture.Race(
-    Gesture.Simultaneous(pinch, dragging(viewport)),
+    Gesture.Simultaneous(pinching(viewport), dragging(viewport)),
     longPress,
     Gesture.Exclusive(doubleTap, tap),
   );

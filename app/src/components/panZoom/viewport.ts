@@ -1,10 +1,12 @@
 import { createContext, use } from 'react';
 import { type SharedValue, withTiming } from 'react-native-reanimated';
-import type { Frame, Stage } from './geometry';
+import type { Frame, Point, Stage } from './geometry';
 
 /** The content's frame, which lives on the UI thread. */
 export interface Viewport extends Record<keyof Frame, SharedValue<number>> {
   stage: Stage;
+  /** Midway between the fingers of a pinch. */
+  focus: SharedValue<Point>;
 }
 
 export const ViewportContext = createContext<Viewport | null>(null);
