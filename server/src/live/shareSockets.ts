@@ -8,6 +8,8 @@ export function shareSockets(sockets: Server, pool: pg.Pool): Promise<void> {
   return new Promise((resolve) => {
     async function connect() {
       const listener = await pool.connect();
+      // The adapter replaces a cut connection without freeing its place in the pool.
+      listener.once('end', () => listener.release(true));
       return listener.once('drain', () => {
         resolve();
         // Whatever other servers said while this one was cut off from the database is gone.
