@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { timestampSchema } from './primitives';
+import { LIMITS } from '../limits';
+import { clientIdSchema, textSchema, timestampSchema } from './primitives';
 
 export const ATTACHMENT_TYPES = ['photo', 'video', 'document', 'audio', 'signature'] as const;
 export type AttachmentType = (typeof ATTACHMENT_TYPES)[number];
@@ -30,3 +31,23 @@ export const attachmentSchema = z.object({
   uploadState: z.enum(['queued', 'uploading', 'done', 'failed']),
 });
 export type Attachment = z.infer<typeof attachmentSchema>;
+
+/** What the sender says of a file. Everything else is read from its content. */
+export const attachmentLabelSchema = z.object({
+  id: clientIdSchema,
+  type: z.enum(ATTACHMENT_TYPES),
+  durationMs: z.coerce.number<number | string>().int().min(0).optional(),
+  signerName: textSchema(LIMITS.nameLength).optional(),
+  annotatedFrom: clientIdSchema.optional(),
+});
+
+const LONGEST_SECONDS: Partial<Record<AttachmentType, number>> = {
+  video: LIMITS.videoSeconds,
+  audio: LIMITS.voiceSeconds,
+};
+
+/** The limit in minutes that a clip breaks, if any. A recorder may overrun by part of a second. */
+export function minutesExceeded(type: AttachmentType, durationMs = 0): number | undefined {
+  const seconds = LONGEST_SECONDS[type] ?? Infinity;
+  return Math.floor(durationMs / 1000) > seconds ? seconds / 60 : undefined;
+}

@@ -3,7 +3,7 @@ import type { Attachment, ChecklistEntry, Comment } from '@pindocket/contract';
 /** What hangs on an item: the record that users get, and what only the server needs of it. */
 interface Parts {
   comments: { record: Comment; internal: Record<string, never> };
-  checklist: { record: ChecklistEntry; internal: { changedAt?: string } };
+  checklist: { record: ChecklistEntry; internal: { changedAt?: string; changedBy?: string } };
   attachments: {
     record: Attachment;
     internal: { file: string; thumbFile?: string; sha256: string };
