@@ -21,6 +21,21 @@ export interface JobQueue {
   run: RunJobs;
 }
 
+/**
+ * The workers' queries take turns, so that polling holds one connection. None may reject, as pg-boss
+ * does not await the one that settles a job: with no result, the job expires and is tried again.
+ */
+function workersDatabase(pool: pg.Pool, report: (error: unknown) => void) {
+  let last: Promise<unknown> = Promise.resolve();
+  return {
+    finished: () => last,
+    executeSql(text: string, values: unknown[]) {
+      last = last.then(() => pool.query(text, values)).catch(report);
+      return last as Promise<pg.QueryResult>;
+    },
+  };
+}
+
 export async function openJobQueue(pool: pg.Pool): Promise<JobQueue> {
   const sender = new PgBoss({
     db: { executeSql: (text, values) => pool.query(text, values) },
@@ -46,11 +61,9 @@ export async function openJobQueue(pool: pg.Pool): Promise<JobQueue> {
     }),
 
     async run(perform, report) {
-      // pg-boss does not await the query that settles a job, so a rejection would end the process.
-      // With no result, the job expires and is tried again.
-      const executeSql = (text: string, values: unknown[]) =>
-        pool.query(text, values).catch(report) as Promise<pg.QueryResult>;
-      const boss = new PgBoss({ db: { executeSql }, migrate: false }).on('error', report);
+      const db = workersDatabase(pool, report);
+      const boss = new PgBoss({ db, migrate: false });
+      boss.on('error', report);
       await boss.start();
       for (const { name, cron } of QUEUES) {
         const workerId = await boss.work<Job>(name, async (jobs) => {
@@ -61,7 +74,10 @@ export async function openJobQueue(pool: pg.Pool): Promise<JobQueue> {
         wakers.set(name, () => boss.notifyWorker(workerId));
         if (cron) await boss.schedule(name, cron, { name });
       }
-      return () => boss.stop({ timeout: 15_000 });
+      return async () => {
+        await boss.stop({ timeout: 15_000 });
+        await db.finished();
+      };
     },
   };
 }
