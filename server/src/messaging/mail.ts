@@ -1,7 +1,14 @@
 import { createTransport } from 'nodemailer';
 
+export interface Mail {
+  to: string;
+  subject: string;
+  text: string;
+  attachments?: { filename: string; content: Buffer; contentDisposition: 'inline' }[];
+}
+
 export interface MailSender {
-  send(mail: { to: string; subject: string; text: string }): Promise<void>;
+  send(mail: Mail): Promise<void>;
 }
 
 const SMTP_TIMEOUT_MS = 10_000;

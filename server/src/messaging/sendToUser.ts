@@ -1,11 +1,10 @@
 import { Problem, type User } from '@pindocket/contract';
 import type { Backend } from '../backend';
+import type { Mail } from './mail';
 
 export type Channel = 'mail' | 'sms';
 
-export interface Letter {
-  subject: string;
-  text: string;
+export interface Letter extends Omit<Mail, 'to'> {
   /** The shorter wording for SMS. */
   brief: string;
 }
@@ -14,11 +13,11 @@ export interface Letter {
 export async function sendToUser(
   { mail, sms }: Pick<Backend, 'mail' | 'sms'>,
   { name, email, phone }: User,
-  { subject, text, brief }: Letter,
+  { brief, ...letter }: Letter,
   preferred: Channel = 'mail',
 ): Promise<Channel> {
   const senders = {
-    mail: mail && email ? () => mail.send({ to: email, subject, text }) : undefined,
+    mail: mail && email ? () => mail.send({ ...letter, to: email }) : undefined,
     sms: sms && phone ? () => sms.send({ to: phone, text: brief }) : undefined,
   };
   const other = preferred === 'mail' ? 'sms' : 'mail';

@@ -1,0 +1,32 @@
+import { Text } from '@mantine/core';
+import { modals } from '@mantine/modals';
+import { notifications } from '@mantine/notifications';
+
+export function showDone(message: string): void {
+  notifications.show({ message, color: 'green', role: 'status' });
+}
+
+export function showFailure({ message }: Error): void {
+  notifications.show({ message, color: 'red', autoClose: false });
+}
+
+interface Question {
+  title: string;
+  message: string;
+  confirm: string;
+  cancel?: string;
+}
+
+/** Asks before something is lost or cut off. */
+export const confirmLoss = ({ title, message, confirm, cancel = 'Cancel' }: Question) =>
+  new Promise<boolean>((resolve) => {
+    modals.openConfirmModal({
+      title,
+      children: <Text size="sm">{message}</Text>,
+      labels: { confirm, cancel },
+      confirmProps: { color: 'red' },
+      zIndex: 250,
+      onConfirm: () => resolve(true),
+      onClose: () => resolve(false),
+    });
+  });
