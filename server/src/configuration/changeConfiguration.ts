@@ -43,6 +43,8 @@ export function changeConfiguration(
       if (disabled && before.activeUser(id)) await revokeSessions(stores, { userId: id });
     }
     await stores.configuration.save(after);
+    // A new schedule that is already due runs now, not at the next regular check.
+    if (configuration.schedules.length > 0) await stores.jobs.add([{ name: 'schedules' }]);
     return after;
   });
 }
