@@ -1,0 +1,12 @@
+import type { ExpoConfig } from 'expo/config';
+
+const config: ExpoConfig = {
+  name: 'Pindocket',
+  slug: 'pindocket',
+  scheme: 'pindocket',
+  version: '1.0.0',
+  platforms: ['ios', 'android'],
+  userInterfaceStyle: 'automatic',
+};
+
+export default config;

@@ -1,0 +1,3 @@
+export type DetailsAdapters = object;
+
+export const detailsAdapters: DetailsAdapters = {};

@@ -1,0 +1,3 @@
+export type MediaAdapters = object;
+
+export const mediaAdapters: MediaAdapters = {};

@@ -1,0 +1,3 @@
+export type PlaceAdapters = object;
+
+export const placeAdapters: PlaceAdapters = {};

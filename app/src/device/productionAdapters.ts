@@ -1,0 +1,16 @@
+import type { Adapters } from './adapters';
+import { detailsAdapters } from './details.adapters';
+import { mediaAdapters } from './media.adapters';
+import { offlineAdapters } from './offline.adapters';
+import { placeAdapters } from './place.adapters';
+import { sessionAdapters } from './session.adapters';
+import { talkAdapters } from './talk.adapters';
+
+export const productionAdapters: Adapters = {
+  ...sessionAdapters,
+  ...detailsAdapters,
+  ...offlineAdapters,
+  ...mediaAdapters,
+  ...placeAdapters,
+  ...talkAdapters,
+};

@@ -1,0 +1,3 @@
+export type TalkAdapters = object;
+
+export const talkAdapters: TalkAdapters = {};

@@ -1,0 +1,20 @@
+import i18next from 'i18next';
+import { initReactI18next } from 'react-i18next';
+import { en } from './en';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof en };
+  }
+}
+
+void i18next.use(initReactI18next).init({
+  lng: 'en',
+  resources: { en: { translation: en } },
+  initAsync: false,
+  // React draws text as text. Escaping it here would show the entities.
+  interpolation: { escapeValue: false },
+});
+
+/** For code outside components, which use `useTranslation`. */
+export const { t } = i18next;

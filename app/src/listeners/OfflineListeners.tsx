@@ -1,0 +1,3 @@
+export function OfflineListeners() {
+  return null;
+}

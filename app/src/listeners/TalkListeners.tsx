@@ -1,0 +1,3 @@
+export function TalkListeners() {
+  return null;
+}

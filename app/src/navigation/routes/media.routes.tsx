@@ -1,0 +1,5 @@
+export type MediaRoutes = {
+  Attachments: { itemId: string };
+};
+
+export const mediaScreens = <></>;

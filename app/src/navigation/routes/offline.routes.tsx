@@ -1,0 +1,5 @@
+export type OfflineRoutes = {
+  UnsentWork: undefined;
+};
+
+export const offlineScreens = <></>;

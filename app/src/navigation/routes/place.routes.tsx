@@ -1,0 +1,6 @@
+export type PlaceRoutes = {
+  Layout: { itemId: string };
+  Map: { itemId: string };
+};
+
+export const placeScreens = <></>;

@@ -1,0 +1,17 @@
+import type { Adapters } from '@/device/adapters';
+import { createDetailsAdapters } from './details';
+import { createMediaAdapters } from './media';
+import { createOfflineAdapters } from './offline';
+import { createPlaceAdapters } from './place';
+import { createSessionAdapters } from './session';
+import { createTalkAdapters } from './talk';
+
+export const createAdapters = () =>
+  ({
+    ...createSessionAdapters(),
+    ...createDetailsAdapters(),
+    ...createOfflineAdapters(),
+    ...createMediaAdapters(),
+    ...createPlaceAdapters(),
+    ...createTalkAdapters(),
+  }) satisfies Adapters;

@@ -1,0 +1,3 @@
+import type { PlaceAdapters } from '@/device/place.adapters';
+
+export const createPlaceAdapters = () => ({}) satisfies PlaceAdapters;

@@ -1,0 +1,3 @@
+import type { TalkAdapters } from '@/device/talk.adapters';
+
+export const createTalkAdapters = () => ({}) satisfies TalkAdapters;

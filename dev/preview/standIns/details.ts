@@ -1,0 +1,3 @@
+import type { DetailsAdapters } from '@/device/details.adapters';
+
+export const detailsStandIns: DetailsAdapters = {};

@@ -1,0 +1,3 @@
+import type { MediaAdapters } from '@/device/media.adapters';
+
+export const mediaStandIns: MediaAdapters = {};

@@ -1,0 +1,3 @@
+import { type OfflineAdapters, offlineAdapters } from '@/device/offline.adapters';
+
+export const offlineStandIns: OfflineAdapters = offlineAdapters;
