@@ -55,7 +55,7 @@ export interface ItemStore {
   raiseRevision(service: ItemService, item: DataItem): Promise<void>;
   /** Rewrites the title held by each item whose lookup names one of the targets. */
   retitle(service: ItemService, lookup: FieldDef, targets: readonly Retitling[]): Promise<void>;
-  addService(service: ItemService): Promise<void>;
+  addService(service: ServiceDef): Promise<void>;
   /** Brings indexes and statistics up to date. It may take minutes, and blocks no reader or writer. */
   tune(): Promise<void>;
 }

@@ -38,7 +38,8 @@ export const itemsSql = (db: Database): ItemStore => ({
 
   async count(query, cap) {
     const { rows } = await sql<{ count: number }>`
-      select count(*) from (select from items where ${whereFor(query)} limit ${cap}) as capped`.execute(
+      select count(*) from (
+        select from items where ${whereFor(query)} order by sequence desc limit ${cap}) as capped`.execute(
       db,
     );
     return rows[0]?.count ?? 0;

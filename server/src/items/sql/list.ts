@@ -6,7 +6,8 @@ import type { ItemRow } from './rows';
 import { sortKey } from './sortKey';
 import { allOf, whereFor } from './where';
 
-const PROBED_ROWS = 2000;
+const PROBED_ROWS = 600;
+const WALKED_ROWS = 30_000;
 
 async function select(db: Database, from: Sql, where: Sql[], order: Sql, limit: number) {
   const query = sql<ItemRow>`
@@ -14,17 +15,37 @@ async function select(db: Database, from: Sql, where: Sql[], order: Sql, limit: 
   return (await query.execute(db)).rows;
 }
 
+const olderThan = (sequence?: number) =>
+  sequence === undefined ? [] : [sql`sequence < ${sequence}`];
+
+/** Looks through a bounded run of rows in list order. */
+function walk(db: Database, query: ItemQuery, rows: number, limit: number, before?: number) {
+  const run = sql`(
+    select * from items where ${allOf([inService(query.service), ...olderThan(before)])}
+    order by sequence desc limit ${sql.lit(rows)}) as items`;
+  return select(db, run, [whereFor(query)], sql`sequence desc`, limit);
+}
+
 /**
  * The planner cannot tell a word that is common from one that was common long ago, and would walk a
- * million rows for the second. So the newest rows are tried first, and then the index is forced.
+ * million rows for the second. So the newest rows are probed, the walk goes on only where they hold
+ * a match, and what is still missing is gathered by index, which `+ 0` forces.
  */
-async function search(db: Database, query: ItemQuery, older: Sql[], limit: number) {
-  const newest = sql`(
-    select * from items where ${allOf([inService(query.service), ...older])}
-    order by sequence desc limit ${PROBED_ROWS}) as items`;
-  const probed = await select(db, newest, [whereFor(query)], sql`sequence desc`, limit);
-  if (probed.length === limit) return probed;
-  return select(db, sql`items`, [whereFor(query), ...older], sql`sequence + 0 desc`, limit);
+async function probeThenGather(db: Database, query: ItemQuery, { limit, after }: PageRequest) {
+  const rows = await walk(db, query, PROBED_ROWS, limit, after?.sequence);
+  const missing = () => limit - rows.length;
+  const reached = () => rows.at(-1)?.record.sequence ?? after?.sequence;
+  if (rows.length > 0 && missing() > 0)
+    rows.push(...(await walk(db, query, WALKED_ROWS, missing(), reached())));
+  if (missing() === 0) return rows;
+  const rest = [whereFor(query), ...olderThan(reached())];
+  return [...rows, ...(await select(db, sql`items`, rest, sql`sequence + 0 desc`, missing()))];
+}
+
+/** Whether some index gives the query's rows already in list order. */
+function hasOrderedIndex({ needles = [], tests = [] }: ItemQuery): boolean {
+  if (needles.length > 0 || tests.some(({ op }) => op === 'contains')) return false;
+  return tests.length === 0 || tests.some(({ op, value }) => op !== 'neq' && value !== null);
 }
 
 /** The rows that have a key, then the blank ones: two walks that one index serves in either direction. */
@@ -56,9 +77,7 @@ async function sorted(
 
 export function listRows(db: Database, query: ItemQuery, page: PageRequest): Promise<ItemRow[]> {
   if (page.sort) return sorted(db, query, page.sort, page);
-  const older = page.after ? [sql`sequence < ${page.after.sequence}`] : [];
-  if (query.needles?.length || query.tests?.some(({ op }) => op === 'contains')) {
-    return search(db, query, older, page.limit);
-  }
-  return select(db, sql`items`, [whereFor(query), ...older], sql`sequence desc`, page.limit);
+  if (!hasOrderedIndex(query)) return probeThenGather(db, query, page);
+  const where = [whereFor(query), ...olderThan(page.after?.sequence)];
+  return select(db, sql`items`, where, sql`sequence desc`, page.limit);
 }

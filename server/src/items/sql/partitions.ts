@@ -1,31 +1,16 @@
-import { hash } from 'node:crypto';
 import { setTimeout } from 'node:timers/promises';
-import { filterableFields } from '@pindocket/contract';
+import type { ServiceDef } from '@pindocket/contract';
 import { sql } from 'kysely';
 import { configurationSql } from '../../configuration/configuration.sql';
 import type { Database } from '../../database/tables';
-import type { ItemService } from '../items.store';
-import { type Sql, indexed } from './expressions';
+import { INDEX_PREFIX, partitionName, wantedIndexes } from './indexes';
 
-const FIELD_INDEX_PREFIX = 'field_';
 const TUNING_LOCK = sql`hashtext('pindocket tuning')`;
 
-const partitionName = (service: ItemService) => `items_of_${service.id}`;
-const partitionOid = (service: ItemService) =>
+const partitionOid = (service: ServiceDef) =>
   sql`to_regclass(quote_ident(${partitionName(service)}))`;
 
-/** One index a field, by a name that changes whenever its definition does. */
-function wantedIndexes(db: Database, service: ItemService): Map<string, Sql> {
-  return new Map(
-    filterableFields(service).map((field) => {
-      const definition = sql`${sql.id(partitionName(service))} ((${indexed(field)}), sequence desc)`;
-      const digest = hash('sha1', definition.compile(db).sql).slice(0, 12);
-      return [`${FIELD_INDEX_PREFIX}${field.key}_${digest}`, definition];
-    }),
-  );
-}
-
-export async function addPartition(db: Database, service: ItemService): Promise<void> {
+export async function addPartition(db: Database, service: ServiceDef): Promise<void> {
   const existing = await sql`select where ${partitionOid(service)} is not null`.execute(db);
   if (existing.rows.length > 0) return;
   const partition = sql.id(partitionName(service));
@@ -40,11 +25,11 @@ export async function addPartition(db: Database, service: ItemService): Promise<
   await sql.join(statements, sql`; `).execute(db);
 }
 
-async function tunePartition(db: Database, service: ItemService) {
+async function tunePartition(db: Database, service: ServiceDef) {
   const missing = wantedIndexes(db, service);
   const existing = await sql<{ name: string; valid: boolean }>`
     select relname as name, indisvalid as valid from pg_index join pg_class on pg_class.oid = indexrelid
-    where indrelid = ${partitionOid(service)} and starts_with(relname, ${FIELD_INDEX_PREFIX})`.execute(
+    where indrelid = ${partitionOid(service)} and starts_with(relname, ${INDEX_PREFIX})`.execute(
     db,
   );
   for (const { name, valid } of existing.rows) {

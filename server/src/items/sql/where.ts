@@ -49,7 +49,7 @@ function contains(field: FieldDef, text: string): Sql {
   ]);
 }
 
-function passes(test: Test): Sql {
+export function passes(test: Test): Sql {
   const { field } = test;
   switch (test.op) {
     case 'eq':
