@@ -1,19 +1,12 @@
-import { Problem, type RouteInput, normaliseSignInName, routes } from '@pindocket/contract';
+import { type RouteInput, routes } from '@pindocket/contract';
 import { type Connection, request } from './client';
 
-/** Trades a code for a token, once the address has shown itself to be the installation meant. */
-export async function redeemCode(
-  origin: string,
-  body: RouteInput<typeof routes.register>['body'],
-): Promise<string> {
-  const via = { origin };
-  const installation = await request(routes.getInstallation, { via }).catch(() => null);
-  if (!installation || normaliseSignInName(installation.domainId) !== body.domainId) {
-    throw new Problem('installation_not_found');
-  }
-  return (await request(routes.register, { via, body })).sessionToken;
-}
+export const fetchInstallation = (origin: string) =>
+  request(routes.getInstallation, { via: { origin } });
 
-export const fetchConfig = (via?: Connection) => request(routes.getConfig, { via });
+export const redeemCode = (origin: string, body: RouteInput<typeof routes.register>['body']) =>
+  request(routes.register, { via: { origin }, body });
+
+export const fetchConfig = () => request(routes.getConfig, {});
 
 export const revokeSession = (via: Connection) => request(routes.endSession, { via });

@@ -1,15 +1,26 @@
-import { useFonts } from 'expo-font';
-import { useEffect } from 'react';
+import { CrashBoundary } from '@/components/CrashBoundary';
+import { useStartUp } from '@/hooks/useStartUp';
+import { InvitationListener } from '@/listeners/InvitationListener';
+import { RegisterScreen } from '@/screens/register/RegisterScreen';
+import { FirstConfigScreen } from '@/screens/start/FirstConfigScreen';
+import { LockedScreen } from '@/screens/start/LockedScreen';
 import { useConfigStore } from '@/store/config.store';
-import { restoreSession, useSessionStore } from '@/store/session.store';
-import { fontFiles } from '@/theme/fontFiles';
+import { useSessionStore } from '@/store/session.store';
 import { MainStack } from './MainStack';
-import { NavigationRoot } from './NavigationRoot';
 
+/** Without a session no other screen is mounted, so none can be reached. */
 export function SessionSwitch() {
-  const [hasFonts] = useFonts(fontFiles);
-  const registration = useSessionStore((state) => state.registration);
-  const config = useConfigStore((state) => state.config);
-  useEffect(() => void restoreSession(), []);
-  return <NavigationRoot>{hasFonts && registration && config && <MainStack />}</NavigationRoot>;
+  const stage = useStartUp();
+  const isRegistered = useSessionStore((state) => state.registration !== null);
+  const hasConfig = useConfigStore((state) => state.config !== undefined);
+
+  if (stage === 'starting') return null;
+  if (stage === 'locked') return <LockedScreen />;
+  const registered = hasConfig ? <MainStack /> : <FirstConfigScreen />;
+  return (
+    <CrashBoundary>
+      <InvitationListener />
+      {isRegistered ? registered : <RegisterScreen />}
+    </CrashBoundary>
+  );
 }

@@ -12,11 +12,13 @@ import { getAdapters } from '@/device/adapters';
 import { parseStored } from '@/offline/storage/storedJson';
 
 const KEY = 'config/v1';
+const FRESH_MS = 30_000;
 
 export const useConfigStore = create<{ config?: UserConfig }>(() => ({}));
 
 /** Counts sessions, so that a slow answer to one user is never shown to the next. */
 let era = 0;
+let fetchedAt = 0;
 
 export async function restoreConfig(): Promise<void> {
   const text = await getAdapters()
@@ -28,11 +30,17 @@ export async function restoreConfig(): Promise<void> {
 export async function refreshConfig(): Promise<void> {
   const askedIn = era;
   const config = await fetchConfig();
+  fetchedAt = Date.now();
   const text = JSON.stringify(config);
   // An unchanged configuration keeps its identity, so nothing is drawn or fetched again.
   if (askedIn !== era || text === JSON.stringify(useConfigStore.getState().config)) return;
   useConfigStore.setState({ config });
   await getAdapters().storage.setItem(KEY, text);
+}
+
+/** In the background. If it fails, the stored configuration goes on serving. */
+export function refreshStaleConfig(): void {
+  if (Math.abs(Date.now() - fetchedAt) > FRESH_MS) refreshConfig().catch(() => undefined);
 }
 
 export async function forgetConfig(): Promise<void> {

@@ -1,5 +1,6 @@
 import { Keyboard } from 'react-native';
 import { create } from 'zustand';
+import { useSessionStore } from './session.store';
 
 export interface Question<Answer> {
   title: string;
@@ -27,3 +28,6 @@ export function ask<const Answer>(question: Question<Answer>): Promise<Answer | 
     useDialogStore.setState({ question: { ...question, answer } });
   });
 }
+
+// A question may name an item, so it must not stay open over Register.
+useSessionStore.subscribe(() => useDialogStore.getState().question?.answer());

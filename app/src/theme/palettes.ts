@@ -4,6 +4,7 @@ import type { Tone } from '@pindocket/contract';
 const constant = {
   brand: '#26413C',
   brandDeep: '#07553D',
+  mark: '#F59E0B',
   onBrand: '#FFFFFF',
   onBrandMuted: '#D7E5E0',
   onBrandAccent: '#FCD34D',
