@@ -17,8 +17,9 @@ export function useStartUp(): 'starting' | 'locked' | 'ready' {
 
   useEffect(() => {
     const unmounted = new AbortController();
-    void keepTrying((refusals) => {
-      if (refusals === REFUSALS_BEFORE_TELLING) setIsLocked(true);
+    let refusals = 0;
+    void keepTrying(() => {
+      if (refusals++ === REFUSALS_BEFORE_TELLING) setIsLocked(true);
       return restoreSession();
     }, unmounted.signal);
     return () => unmounted.abort();

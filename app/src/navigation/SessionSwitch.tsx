@@ -1,12 +1,12 @@
 import { CrashBoundary } from '@/components/CrashBoundary';
 import { useStartUp } from '@/hooks/useStartUp';
 import { InvitationListener } from '@/listeners/InvitationListener';
-import { RegisterScreen } from '@/screens/register/RegisterScreen';
 import { FirstConfigScreen } from '@/screens/start/FirstConfigScreen';
 import { LockedScreen } from '@/screens/start/LockedScreen';
 import { useConfigStore } from '@/store/config.store';
 import { useSessionStore } from '@/store/session.store';
 import { MainStack } from './MainStack';
+import { RegisterStack } from './RegisterStack';
 
 /** Without a session no other screen is mounted, so none can be reached. */
 export function SessionSwitch() {
@@ -20,7 +20,7 @@ export function SessionSwitch() {
   return (
     <CrashBoundary>
       <InvitationListener />
-      {isRegistered ? registered : <RegisterScreen />}
+      {isRegistered ? registered : <RegisterStack />}
     </CrashBoundary>
   );
 }

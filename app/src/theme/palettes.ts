@@ -16,6 +16,10 @@ const constant = {
   stage: '#000000',
   onStage: '#FFFFFF',
   scrim: 'rgba(0, 0, 0, 0.5)',
+  /** Other items' pins on a plan, and the user's own position on the map. */
+  marker: '#64748B',
+  position: '#2563EB',
+  positionHalo: 'rgba(37, 99, 235, 0.16)',
 };
 
 // `accent`, `success` and `danger` are fills. As text in sunlight only their `…Text` twins will do.
