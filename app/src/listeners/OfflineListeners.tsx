@@ -1,3 +1,11 @@
+import { ConnectionListener } from './ConnectionListener';
+import { HeldItemsListener } from './HeldItemsListener';
+
 export function OfflineListeners() {
-  return null;
+  return (
+    <>
+      <ConnectionListener />
+      <HeldItemsListener />
+    </>
+  );
 }

@@ -3,6 +3,7 @@ import type { OfflineAdapters } from '@/device/offline.adapters';
 export function createOfflineAdapters(): OfflineAdapters {
   const values = new Map<string, string>();
   return {
+    shareText: jest.fn(async () => undefined),
     storage: {
       getItem: async (key) => values.get(key) ?? null,
       setItem: async (key, value) => void values.set(key, value),

@@ -1,3 +1,12 @@
-import { type OfflineAdapters, offlineAdapters } from '@/device/offline.adapters';
+import type { OfflineAdapters } from '@/device/offline.adapters';
+import { showToast } from '@/utils/toast';
+import { withAndroidLimits } from '../storage/androidLimits';
+import { indexedDbStore } from '../storage/indexedDbStore';
 
-export const offlineStandIns: OfflineAdapters = offlineAdapters;
+export const offlineStandIns: OfflineAdapters = {
+  storage: withAndroidLimits(indexedDbStore()),
+  async shareText(text) {
+    await navigator.clipboard.writeText(text);
+    showToast('Copied. A phone opens its share sheet here.');
+  },
+};

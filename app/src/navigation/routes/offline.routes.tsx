@@ -1,5 +1,8 @@
+import { UnsentWorkScreen } from '@/screens/unsent/UnsentWorkScreen';
+import { Stack } from '../stack';
+
 export type OfflineRoutes = {
   UnsentWork: undefined;
 };
 
-export const offlineScreens = <></>;
+export const offlineScreens = <Stack.Screen name="UnsentWork" component={UnsentWorkScreen} />;

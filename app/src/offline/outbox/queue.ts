@@ -11,8 +11,9 @@ export interface QueueState {
   isLoaded: boolean;
 }
 
-type Unqueued<Op> = Op extends OutboxOp ? Omit<Op, 'attempts' | 'state' | 'order'> : never;
-export type NewOp = Unqueued<OutboxOp>;
+type ContentOf<Op> = Op extends OutboxOp ? Pick<Op, 'kind' | 'payload'> : never;
+export type OpContent = ContentOf<OutboxOp>;
+export type NewOp = OpContent & Pick<OutboxOp, 'id' | 'itemId'>;
 
 /** The outbox's storage: one key an operation, written before the operation shows anywhere. */
 export function createQueue(folder: Folder, steadyNow: () => number) {
@@ -26,14 +27,14 @@ export function createQueue(folder: Folder, steadyNow: () => number) {
     ops,
     find,
 
-    load: () =>
+    load: (failures: number) =>
       inTurn(async () => {
-        const { records, unreadable } = await readRecords(folder, outboxOpSchema);
+        const { records, unreadable } = await readRecords(folder, outboxOpSchema, failures);
         const stored = [...records.values()].sort((a, b) => a.order - b.order);
         state.setState({ ops: stored, unreadable, isLoaded: true });
       }),
 
-    add: (fresh: NewOp) =>
+    add: (fresh: NewOp & Pick<OutboxOp, 'itemTitle' | 'moment'>) =>
       inTurn(async () => {
         if (find(fresh.id)) return;
         const order = Math.max(steadyNow(), (ops().at(-1)?.order ?? 0) + 1);

@@ -33,8 +33,10 @@ export function createRunner(options: RunnerOptions) {
     waits.delete(id);
   }
 
+  const maySend = () => !closed.aborted && !isSignedOut && hasNetwork();
+
   function sendWhatIsReady() {
-    if (closed.aborted || isSignedOut || !hasNetwork() || !queue.state.getState().isLoaded) return;
+    if (!maySend() || !queue.state.getState().isLoaded) return;
     const ready = readyToSend(queue.ops(), ({ id }) => !waits.has(id));
     queue.update(ready.map((op) => ({ ...op, state: 'sending' })));
     for (const op of ready) void attempt(op);
@@ -95,6 +97,8 @@ export function createRunner(options: RunnerOptions) {
   return {
     /** How far each upload under way has come, from 0 to 1, by its ID. */
     progress,
+    maySend,
+    closed,
     retry: (isChosen: (op: OutboxOp) => boolean) => sendAgain(isChosen, afresh),
     /** The phone has joined a network: what lacked a connection starts its schedule again. */
     onNetworkJoined: () => sendAgain(wantsConnection, afresh),

@@ -1,3 +1,4 @@
+import type { Moment } from '@pindocket/contract';
 import { z } from 'zod';
 import type { Folder } from '../storage/folder';
 import { readCached } from '../storage/storedJson';
@@ -35,14 +36,15 @@ export function createSteadyClock(folder: Folder, { wall, uptime }: TimeSources)
   let lastUptime = uptime();
 
   function now(): number {
-    const expected = clock.last - lastUptime + (lastUptime = uptime());
-    const jump = wall() + clock.correction - expected;
+    const ran = uptime() - lastUptime;
+    lastUptime += ran;
+    const jump = wall() + clock.correction - (clock.last + ran);
     if (jump < -TOLERANCE_MS) clock.correction -= jump - 1;
     if (Math.abs(jump) > TOLERANCE_MS) {
       const gap = { from: clock.last, length: Math.max(jump, 0) };
       clock.gaps = [...clock.gaps, gap].slice(-REMEMBERED);
     }
-    clock.last = wall() + clock.correction;
+    clock.last = Math.max(clock.last, wall() + clock.correction);
     return clock.last;
   }
 
@@ -57,13 +59,20 @@ export function createSteadyClock(folder: Folder, { wall, uptime }: TimeSources)
   // Without its record the clock falls back on wall time, which is no reason to refuse work.
   const save = () => folder.write(NAME, JSON.stringify(clock)).catch(() => undefined);
 
+  const loaded = readCached(folder, NAME, clockSchema).then((stored) => {
+    clock = stored ?? { ...clock, last: wall() };
+    lastUptime = uptime();
+  });
+
   return {
     now,
-    save,
+    loaded,
 
-    async load() {
-      clock = (await readCached(folder, NAME, clockSchema)) ?? { ...clock, last: wall() };
-      lastUptime = uptime();
+    /** Marks the present, for work that is being done now. */
+    moment(): Moment {
+      const moment = { shown: new Date(wall()).toISOString(), steady: now() };
+      void loaded.then(save);
+      return moment;
     },
 
     /** Whether the age of work done at `steady` rests on the wall clock alone. */
@@ -73,6 +82,7 @@ export function createSteadyClock(folder: Folder, { wall, uptime }: TimeSources)
     },
 
     async compareWithServer<Answer extends { now: string }>(ask: () => Promise<Answer>) {
+      await loaded;
       const askedAt = now();
       const answer = await ask();
       const roundTrip = now() - askedAt;

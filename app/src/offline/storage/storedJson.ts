@@ -34,12 +34,21 @@ export interface Unreadable {
   text: string;
 }
 
+/** After this many failed loads, one key that cannot be read no longer keeps the others back. */
+const PATIENCE = 3;
+
 /** For the user's work: a failed read rejects, so that it is tried again and never taken for none. */
-export async function readRecords<Value>(folder: Folder, schema: z.ZodType<Value>) {
+export async function readRecords<Value>(
+  folder: Folder,
+  schema: z.ZodType<Value>,
+  failures: number,
+) {
+  const read = (name: string) =>
+    failures < PATIENCE ? folder.read(name) : folder.read(name).catch(() => '');
   const records = new Map<string, Value>();
   const unreadable: Unreadable[] = [];
   const names = await folder.names();
-  const texts = await Promise.all(names.map((name) => folder.read(name)));
+  const texts = await Promise.all(names.map(read));
   names.forEach((name, index) => {
     const text = texts[index];
     if (typeof text !== 'string') return;

@@ -1,0 +1,3 @@
+import { isOnline, useConnectionStore } from '@/store/connection.store';
+
+export const useIsOnline = (): boolean => useConnectionStore(isOnline);

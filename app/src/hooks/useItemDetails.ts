@@ -1,0 +1,52 @@
+import { Problem } from '@pindocket/contract';
+import { useQuery } from '@tanstack/react-query';
+import { useEffect, useMemo } from 'react';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import { detailsKey, fetchDetails, serviceOfItem, showDetails } from '@/offline/items';
+import { useConfigStore } from '@/store/config.store';
+import { useWorkspace } from '@/store/workspace.store';
+import { useManualRefresh } from './useManualRefresh';
+
+/** The phone's copy of an item with the user's unsent work over it, refreshed behind. */
+export function useItemDetails(itemId: string) {
+  const workspace = useWorkspace();
+  const { items, queue } = workspace;
+  const config = useConfigStore((state) => state.config);
+  const serviceId = serviceOfItem(config, itemId)?.id;
+
+  useEffect(() => items.show(itemId), [items, itemId]);
+  const stored = useQuery({
+    queryKey: ['stored', ...detailsKey(itemId)],
+    queryFn: async () => (await items.find(itemId, serviceId)) !== undefined,
+    gcTime: 0,
+  });
+  const remote = useQuery({
+    queryKey: detailsKey(itemId),
+    queryFn: ({ signal }) => fetchDetails(workspace, itemId, signal),
+    // Opening an item fetches it. Its sub-screens find the query still here, and do not.
+    gcTime: 0,
+    refetchOnMount: false,
+  });
+
+  const entry = useStore(items.versions, () => items.peek(itemId));
+  const ops = useStore(
+    queue.state,
+    useShallow((state) => state.ops.filter((op) => op.itemId === itemId)),
+  );
+  const details = useMemo(
+    () => (config && entry ? showDetails(config, entry, ops) : undefined),
+    [config, entry, ops],
+  );
+  const isLoading = !details && (remote.isFetching || stored.isPending);
+
+  return {
+    details,
+    /** Whether the comments, checklist, team and attachments are known, and not just the record. */
+    hasParts: entry?.parts !== undefined,
+    isLoading,
+    error: isLoading ? null : remote.error,
+    isUnavailable: remote.error instanceof Problem && remote.error.code === 'item_unavailable',
+    ...useManualRefresh(remote.refetch),
+  };
+}

@@ -1,0 +1,3 @@
+import { outbox } from '@/offline/outbox/outbox';
+
+export const useOutbox = () => outbox;

@@ -1,0 +1,3 @@
+import { refreshHeld } from '@/offline/items';
+
+export const useRefreshHeld = () => refreshHeld;

@@ -1,0 +1,14 @@
+import { useStore } from 'zustand';
+import { useWorkspace } from '@/store/workspace.store';
+
+export function useUnsentCounts() {
+  const { state } = useWorkspace().queue;
+  const all = useStore(state, ({ ops, unreadable }) => ops.length + unreadable.length);
+  const waiting = useStore(state, ({ ops }) => ops.filter((op) => op.state !== 'failed').length);
+  return { waiting, failed: all - waiting, drafts: 0 };
+}
+
+export function useUnsentCount(): number {
+  const { waiting, failed, drafts } = useUnsentCounts();
+  return waiting + failed + drafts;
+}

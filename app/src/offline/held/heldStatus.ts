@@ -1,0 +1,39 @@
+import { holdingSchema, timestampSchema } from '@pindocket/contract';
+import { z } from 'zod';
+import { createStore } from 'zustand/vanilla';
+import type { Folder } from '../storage/folder';
+import { readCached } from '../storage/storedJson';
+
+const NAME = 'held';
+
+/** The outcome of the last refresh. It is small, so Home shows it without reading any item. */
+const heldRecordSchema = z.object({
+  refreshedAt: timestampSchema,
+  configVersion: z.int(),
+  holdings: z.array(holdingSchema.extend({ count: z.int() })),
+});
+export type HeldRecord = z.infer<typeof heldRecordSchema>;
+
+interface HeldState {
+  record?: HeldRecord;
+  isRefreshing: boolean;
+  /** Why the latest refresh did not finish. */
+  error?: unknown;
+}
+
+export function createHeldStatus(folder: Folder) {
+  const state = createStore<HeldState>(() => ({ isRefreshing: false }));
+  return {
+    state,
+    loaded: readCached(folder, NAME, heldRecordSchema).then((record) => state.setState({ record })),
+    async save(record: HeldRecord) {
+      // Without it the next refresh only asks for the full lists again.
+      await folder.write(NAME, JSON.stringify(record)).catch(() => undefined);
+      state.setState({ record });
+    },
+    async clear() {
+      state.setState({ record: undefined });
+      await folder.remove([NAME]);
+    },
+  };
+}

@@ -1,0 +1,133 @@
+import type { OutboxFailure, OutboxOp } from '@pindocket/contract';
+import { memoryFolder } from '../../../test/offline/memoryFolder';
+import { RETRY_DELAYS_MS } from './backoff';
+import { type OpContent, createQueue } from './queue';
+import { createRunner } from './runner';
+
+type Outcome = 'sent' | 'hangs' | 'signed out' | OutboxFailure['cause'];
+
+const comment: OpContent = { kind: 'comment', payload: { text: 'Belt replaced' } };
+const tick = (done: boolean): OpContent => ({
+  kind: 'tick',
+  payload: { entryId: 'e1', text: 'Isolate', done },
+});
+const upload = (type: 'photo' | 'video', annotatedFrom?: string): OpContent => ({
+  kind: 'upload',
+  payload: { type, file: 'a', mimeType: 'a/b', sizeBytes: 1, annotatedFrom },
+});
+
+async function startOutbox(stored = new Map<string, string>()) {
+  const world = { hasNetwork: true, outcomeOf: (_op: OutboxOp): Outcome => 'sent' };
+  const tried: string[] = [];
+  const queue = createQueue(memoryFolder(stored), Date.now);
+  const runner = createRunner({
+    queue,
+    async deliver(op) {
+      tried.push(op.id);
+      const outcome = world.outcomeOf(op);
+      if (outcome === 'hangs') await new Promise(() => undefined);
+      if (outcome !== 'sent') throw outcome;
+      return { cleanUp: async () => undefined };
+    },
+    failureOf: (cause) =>
+      cause === 'signed out' ? undefined : ({ cause, message: '' } as OutboxFailure),
+    hasNetwork: () => world.hasNetwork,
+    retryDelaysMs: RETRY_DELAYS_MS,
+    closed: new AbortController().signal,
+  });
+  await queue.load(0);
+
+  async function add(id: string, content: OpContent = comment) {
+    const moment = { shown: new Date().toISOString(), steady: Date.now() };
+    await queue.add({ ...content, id, itemId: 'JOB-1', moment });
+    await wait(0);
+  }
+  return { world, tried, queue, runner, add };
+}
+
+const wait = (ms: number) => jest.advanceTimersByTimeAsync(ms);
+
+beforeEach(() => void jest.useFakeTimers());
+afterEach(() => void jest.useRealTimers());
+
+test('tries again after 5 s, 30 s and 2 min, then waits for Retry', async () => {
+  const { world, tried, queue, runner, add } = await startOutbox();
+  world.outcomeOf = () => 'server';
+  await add('a');
+  for (const [index, delay] of [5_000, 30_000, 120_000].entries()) {
+    await wait(delay - 1);
+    expect(tried).toHaveLength(index + 1);
+    await wait(1);
+  }
+  world.outcomeOf = () => 'sent';
+  runner.onNetworkJoined();
+  await wait(3_600_000);
+  expect(queue.ops()).toMatchObject([{ state: 'failed', attempts: 4 }]);
+
+  runner.retry(() => true);
+  await wait(0);
+  expect(queue.ops()).toEqual([]);
+});
+
+test('spends no attempt without a network', async () => {
+  const { world, tried, queue, runner, add } = await startOutbox();
+  world.hasNetwork = false;
+  await add('a');
+  await wait(3_600_000);
+  expect([tried, queue.ops()]).toMatchObject([[], [{ state: 'pending', attempts: 0 }]]);
+
+  world.hasNetwork = true;
+  runner.onNetworkJoined();
+  await wait(0);
+  expect(queue.ops()).toEqual([]);
+});
+
+test('sends what dead Wi-Fi failed once the server answers, still in order', async () => {
+  const { world, tried, queue, runner, add } = await startOutbox();
+  world.outcomeOf = () => 'connection';
+  await add('first');
+  await add('second');
+  await wait(3_600_000);
+  expect(queue.ops().map(({ state }) => state)).toEqual(['failed', 'pending']);
+
+  world.outcomeOf = () => 'sent';
+  runner.onServerReached();
+  await wait(0);
+  expect([tried.slice(4), queue.ops()]).toEqual([['first', 'second'], []]);
+});
+
+test('slow videos hold up nothing else, and an annotated copy waits for its original', async () => {
+  const { world, tried, add } = await startOutbox();
+  world.outcomeOf = () => 'hangs';
+  for (const id of ['v1', 'v2', 'v3']) await add(id, upload('video'));
+  await add('photo', upload('photo'));
+  await add('copy', upload('photo', 'photo'));
+  await add('comment');
+  expect(tried).toEqual(['v1', 'photo', 'comment']);
+});
+
+test('a failed tick cannot come back to undo a later one', async () => {
+  const { world, queue, add } = await startOutbox();
+  world.outcomeOf = ({ id }) => (id === 'on' ? 'refused' : 'sent');
+  await add('on', tick(true));
+  await add('off', tick(false));
+  expect(queue.ops()).toEqual([]);
+});
+
+test('an ended session costs no attempt, and the work is there at the next start', async () => {
+  const stored = new Map<string, string>();
+  const { world, tried, queue, add } = await startOutbox(stored);
+  world.outcomeOf = () => 'signed out';
+  await add('a');
+  await wait(3_600_000);
+  expect([tried, queue.ops()]).toMatchObject([['a'], [{ state: 'pending', attempts: 0 }]]);
+  expect((await startOutbox(stored)).tried).toEqual(['a']);
+});
+
+test('leaves alone, and lists, what it cannot read', async () => {
+  const stored = new Map([['odd', '{"kind":"from a later release"}']]);
+  const { queue, add } = await startOutbox(stored);
+  await add('a');
+  expect([...stored]).toEqual([['odd', '{"kind":"from a later release"}']]);
+  expect(queue.state.getState().unreadable).toMatchObject([{ name: 'odd' }]);
+});

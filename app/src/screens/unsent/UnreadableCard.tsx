@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Card } from '@/components/ui/Card';
+import { StatusPill } from '@/components/ui/StatusPill';
+import { Typography } from '@/components/ui/Typography';
+import type { Unreadable } from '@/offline/storage/storedJson';
+import { spacing } from '@/theme';
+import { OpButtons } from './OpButtons';
+
+interface Props {
+  record: Unreadable;
+}
+
+export function UnreadableCard({ record }: Props) {
+  const { t } = useTranslation();
+  return (
+    <Card style={styles.card}>
+      <StatusPill label={t('offline.unsent.state.failed')} tone="danger" />
+      <Typography variant="strong">{t('offline.unsent.unreadableTitle')}</Typography>
+      <Typography color="muted">{t('offline.unsent.unreadableMessage')}</Typography>
+      <OpButtons id={record.name} text={record.text} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.sm, paddingBottom: spacing.xs, marginBottom: spacing.md },
+});
