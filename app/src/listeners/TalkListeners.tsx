@@ -1,3 +1,11 @@
+import { InboxListener } from './InboxListener';
+import { NotifierListener } from './NotifierListener';
+
 export function TalkListeners() {
-  return null;
+  return (
+    <>
+      <InboxListener />
+      <NotifierListener />
+    </>
+  );
 }
