@@ -1,6 +1,7 @@
 import { Text } from '@mantine/core';
 import { modals } from '@mantine/modals';
 import { notifications } from '@mantine/notifications';
+import type { ReactNode } from 'react';
 
 export function showDone(message: string): void {
   notifications.show({ message, color: 'green', role: 'status' });
@@ -12,7 +13,7 @@ export function showFailure({ message }: Error): void {
 
 interface Question {
   title: string;
-  message: string;
+  message: ReactNode;
   confirm: string;
   cancel?: string;
 }
@@ -22,7 +23,11 @@ export const confirmLoss = ({ title, message, confirm, cancel = 'Cancel' }: Ques
   new Promise<boolean>((resolve) => {
     modals.openConfirmModal({
       title,
-      children: <Text size="sm">{message}</Text>,
+      children: (
+        <Text component="div" size="sm">
+          {message}
+        </Text>
+      ),
       labels: { confirm, cancel },
       confirmProps: { color: 'red' },
       zIndex: 250,

@@ -60,6 +60,13 @@ export const consoleRoutes = defineRoutes({
     body: configurationChangeSchema.extend({ version: z.int() }),
     response: versionedConfigurationSchema,
   },
+  takeStarter: {
+    method: 'POST',
+    path: '/console/starter',
+    summary: 'Applies the starter configuration to an installation that has no services',
+    access: 'admin',
+    response: versionedConfigurationSchema,
+  },
   inviteUser: {
     method: 'POST',
     path: '/console/users/:id/invitations',

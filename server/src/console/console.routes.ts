@@ -7,6 +7,7 @@ import { sendInvitation } from '../sessions/invitations';
 import { listDevices, revokeDevice } from './devices';
 import { servePages } from './pages';
 import { serveSignIn } from './signIn.routes';
+import { takeStarter } from './takeStarter';
 
 function editablePartOf(installation: Installation): VersionedConfiguration {
   const { layouts, retiredFields, ...configuration } = installation.configuration;
@@ -27,6 +28,12 @@ export async function serveConsole(api: Api): Promise<void> {
       });
     });
     if (change.services) tuneInBackground(api);
+    return editablePartOf(changed);
+  });
+
+  api.handle(routes.takeStarter, async (_, { stores }) => {
+    const changed = await takeStarter(stores);
+    tuneInBackground(api);
     return editablePartOf(changed);
   });
 

@@ -1,0 +1,10 @@
+import { JobSheet } from './JobSheet';
+import { PrintPage } from './PrintPage';
+
+export function JobSheetsScreen() {
+  return (
+    <PrintPage title="Job sheets" batchSize={200}>
+      {(batch) => batch.map((details) => <JobSheet key={details.item.id} details={details} />)}
+    </PrintPage>
+  );
+}
