@@ -1,7 +1,27 @@
+import DataLoader from 'dataloader';
 import { sql } from 'kysely';
 import { PREPARED } from '../database/connect';
 import type { Database } from '../database/tables';
 import type { LiveSession, SessionStore } from './sessions.store';
+
+/** Requests that arrive in one turn of the event loop share a query. Nothing is remembered after it. */
+function liveSessionFinder(db: Database): SessionStore['findLive'] {
+  async function findAll(tokenHashes: readonly string[]) {
+    const { rows } = await sql<LiveSession & { token_hash: string }>`
+      select token_hash, id, kind, user_id as "userId", seen_at as "seenAt",
+        (select version from configuration) as "configurationVersion"
+      from sessions
+      where token_hash = any (${tokenHashes}) and (expires_at is null or expires_at > now())
+      ${PREPARED}`.execute(db);
+    return tokenHashes.map((tokenHash) => rows.find((row) => row.token_hash === tokenHash));
+  }
+  const loader = new DataLoader(findAll, {
+    cache: false,
+    maxBatchSize: 100,
+    batchScheduleFn: (run) => setImmediate(run),
+  });
+  return (tokenHash) => loader.load(tokenHash);
+}
 
 export const sessionsSql = (db: Database): SessionStore => ({
   async add(session, tokenHash) {
@@ -21,15 +41,7 @@ export const sessionsSql = (db: Database): SessionStore => ({
       .execute();
   },
 
-  async findLive(tokenHash) {
-    const { rows } = await sql<LiveSession>`
-      select id, kind, user_id as "userId", seen_at as "seenAt",
-        (select version from configuration) as "configurationVersion"
-      from sessions
-      where token_hash = ${tokenHash} and (expires_at is null or expires_at > now())
-      ${PREPARED}`.execute(db);
-    return rows[0];
-  },
+  findLive: liveSessionFinder(db),
 
   async markSeen(id) {
     await db.updateTable('sessions').set({ seen_at: new Date() }).where('id', '=', id).execute();

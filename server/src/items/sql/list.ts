@@ -10,9 +10,12 @@ const PROBED_ROWS = 600;
 const WALKED_ROWS = 30_000;
 
 async function select(db: Database, from: Sql, where: Sql[], order: Sql, limit: number) {
-  const query = sql<ItemRow>`
-    select record, revision from ${from} where ${allOf(where)} order by ${order} limit ${limit}`;
-  return (await query.execute(db)).rows;
+  // One JSON value is parsed faster than a row for each item.
+  const { rows } = await sql<{ page: ItemRow[] | null }>`
+    select json_agg(page) as page from (
+      select record, revision from ${from} where ${allOf(where)} order by ${order} limit ${limit}
+    ) as page`.execute(db);
+  return rows[0]?.page ?? [];
 }
 
 const olderThan = (sequence?: number) =>
