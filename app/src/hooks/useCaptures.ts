@@ -1,0 +1,3 @@
+import { type Destination, capturesFor } from '@/offline/media/captures';
+
+export const useCaptures = (destination: Destination) => capturesFor(destination);

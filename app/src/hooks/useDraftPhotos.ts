@@ -1,0 +1,7 @@
+import { useShallow } from 'zustand/react/shallow';
+import { type DraftPhoto, draftPhotos, photosOfDraft } from '@/offline/media/draftPhotos';
+
+export { removeDraftPhoto } from '@/offline/media/draftPhotos';
+
+export const useDraftPhotos = (draftId: string): DraftPhoto[] =>
+  draftPhotos.useStore(useShallow((state) => photosOfDraft(draftId, state)));

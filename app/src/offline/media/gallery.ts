@@ -1,0 +1,76 @@
+import {
+  type ImagePickerAsset,
+  UIImagePickerPreferredAssetRepresentationMode as Representation,
+  VideoExportPreset,
+  getPendingResultAsync,
+  launchImageLibraryAsync,
+} from 'expo-image-picker';
+import { getAdapters } from '@/device/adapters';
+import { toPhoto } from '@/device/media/pictures';
+import { t } from '@/i18n';
+import { ExplainedError, describeError } from '@/utils/describeError';
+import { showToast } from '@/utils/toast';
+import { createRecordStore } from '../recordStore';
+import { type Destination, capturesFor, destinationSchema } from './captures';
+
+const MOST_AT_ONCE = 30;
+const OPEN = 'open';
+
+/** What the open picker is for. Android may kill the app while the picker is in front. */
+const picks = createRecordStore('picks', destinationSchema);
+
+async function addAsset(destination: Destination, asset: ImagePickerAsset): Promise<string> {
+  const { savePhoto, saveVideo } = capturesFor(destination);
+  if (asset.type === 'video') return saveVideo(asset.uri, getAdapters().video.durationMsOf(asset));
+  const photo = await toPhoto(asset.uri).catch(() => {
+    throw new ExplainedError(t('media.unreadablePicture'));
+  });
+  return savePhoto(photo);
+}
+
+/** One at a time, since a decoded photo is large. A refused file does not hold back the others. */
+async function addAll(destination: Destination, assets: readonly ImagePickerAsset[]) {
+  const refusals: string[] = [];
+  for (const asset of assets) {
+    await addAsset(destination, asset).catch((error: unknown) =>
+      refusals.push([asset.fileName, describeError(error)].filter(Boolean).join(': ')),
+    );
+  }
+  const count = assets.length - refusals.length;
+  if (refusals.length === 0) return showToast(t('media.added', { count }));
+  const summary = assets.length > 1 ? t('media.addedSome', { count, total: assets.length }) : '';
+  showToast(`${summary} ${refusals[0]}`.trim(), { tone: 'danger' });
+}
+
+export async function addFromGallery(destination: Destination): Promise<void> {
+  await picks.put(OPEN, destination);
+  try {
+    const { assets } = await launchImageLibraryAsync({
+      mediaTypes: 'itemId' in destination ? ['images', 'videos'] : ['images'],
+      allowsMultipleSelection: true,
+      selectionLimit: MOST_AT_ONCE,
+      orderedSelection: true,
+      // An iPhone's own HEIC and HEVC do not open in every browser.
+      preferredAssetRepresentationMode: Representation.Compatible,
+      videoExportPreset: VideoExportPreset.H264_960x540,
+    });
+    if (assets?.length) await addAll(destination, assets);
+  } finally {
+    await picks.remove(OPEN);
+  }
+}
+
+/** After a kill during a pick: adds what was chosen, or else asks for it again. */
+export async function finishInterruptedPick(): Promise<void> {
+  await picks.whenLoaded();
+  const destination = picks.useStore.getState().records[OPEN];
+  if (!destination) return;
+  const result = await getPendingResultAsync().catch(() => null);
+  if (result && 'assets' in result) {
+    if (result.assets) await addAll(destination, result.assets);
+  } else {
+    const item = 'itemId' in destination ? destination.itemId : t('media.yourDraft');
+    showToast(t('media.pickAgain', { item }), { tone: 'danger' });
+  }
+  await picks.remove(OPEN);
+}
