@@ -101,7 +101,6 @@ export const media = {
   tooLong: 'This is longer than {{minutes}} minutes. Trim it and add it again.',
   tooLarge: 'This is larger than {{megabytes}} MB. Trim it and add it again.',
   unreadablePicture: 'This picture cannot be read here. Save it as a JPEG and add it again.',
-  notStored: 'This could not be saved on the phone. Free some space and try again.',
   fileMissing: 'The file is no longer on this phone',
 
   openSettings: 'Open settings',

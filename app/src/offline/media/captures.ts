@@ -5,6 +5,7 @@ import { getAdapters } from '@/device/adapters';
 import type { Picture } from '@/device/media/pictures';
 import { t } from '@/i18n';
 import { ExplainedError } from '@/utils/describeError';
+import { explainNotStored } from '../notStored';
 import { outbox } from '../outbox/outbox';
 import { draftPhotos } from './draftPhotos';
 import { unsentPath } from './folders';
@@ -63,7 +64,7 @@ async function save(destination: Destination, { uri, extension, ...described }: 
   } catch (error) {
     await removeFiles({ file, thumbFile: poster });
     if (error instanceof ExplainedError) throw error;
-    throw new ExplainedError(t('media.notStored'), { cause: error });
+    return explainNotStored(error);
   }
 }
 

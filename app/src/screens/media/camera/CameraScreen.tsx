@@ -1,0 +1,128 @@
+import { LIMITS } from '@pindocket/contract';
+import { useIsFocused, usePreventRemove } from '@react-navigation/native';
+import type { CameraMode, CameraView } from 'expo-camera';
+import { StatusBar } from 'expo-status-bar';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { IconButton } from '@/components/ui/IconButton';
+import { Typography } from '@/components/ui/Typography';
+import { useCamera } from '@/hooks/useCamera';
+import { navigationRef } from '@/navigation/navigationRef';
+import type { ScreenProps } from '@/navigation/types';
+import { TOUCH_TARGET, spacing, useTheme } from '@/theme';
+import { formatDuration } from '@/utils/formatDuration';
+import { showError, showToast } from '@/utils/toast';
+import { ModeSwitch } from './ModeSwitch';
+import { Shutter } from './Shutter';
+import { Viewfinder } from './Viewfinder';
+
+const ON_STAGE = { color: 'onStage', fill: 'brandWell' } as const;
+
+export function CameraScreen({ navigation, route }: ScreenProps<'Camera'>) {
+  const { destination, oneShot } = route.params;
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const isFocused = useIsFocused();
+  const view = useRef<CameraView>(null);
+  const { takePhoto, film, filming, elapsedMs, isSaving } = useCamera(view, destination);
+  const [mode, setMode] = useState<CameraMode>('picture');
+  const [isReady, setIsReady] = useState(false);
+  const [isLit, setIsLit] = useState(false);
+  const [isFront, setIsFront] = useState(false);
+  const [photoIds, setPhotoIds] = useState<string[]>([]);
+  const lastPhotoId = photoIds.at(-1);
+
+  // Leaving would lose the clip, so it stops the recording, which saves it.
+  usePreventRemove(!!filming, () => filming?.stop());
+
+  async function shoot() {
+    const photoId = await takePhoto();
+    if (!photoId) return;
+    if (!oneShot) return setPhotoIds((before) => [...before, photoId]);
+    if (navigation.isFocused()) navigation.goBack();
+    const onPress = () => navigationRef.navigate('Annotate', { destination, photoId });
+    showToast(t('media.photoSaved'), { action: { label: t('media.annotate'), onPress } });
+  }
+
+  const presses = {
+    takePhoto: shoot,
+    startRecording: () =>
+      void film().then((id) => id && showToast(t('media.videoSaved')), showError),
+    stopRecording: () => filming?.stop(),
+  };
+  const videoPress = filming ? 'stopRecording' : 'startRecording';
+  const press = mode === 'picture' ? 'takePhoto' : videoPress;
+  const timer = {
+    elapsed: formatDuration(elapsedMs),
+    limit: formatDuration(LIMITS.videoSeconds * 1000),
+  };
+  const tally = lastPhotoId && t('media.photosSaved', { count: photoIds.length });
+
+  return (
+    <SafeAreaView style={[styles.stage, { backgroundColor: colors.stage }]}>
+      {isFocused && <StatusBar style="light" />}
+      <View style={styles.bar}>
+        <IconButton
+          {...ON_STAGE}
+          icon="close"
+          label={t('common.close')}
+          onPress={() => navigation.goBack()}
+        />
+        <Typography role={mode === 'video' ? 'timer' : 'status'} variant="strong" color="onStage">
+          {mode === 'video' ? t('media.timer', timer) : tally}
+        </Typography>
+        <IconButton
+          {...ON_STAGE}
+          icon={isLit ? 'flashlight' : 'flashlight-outline'}
+          label={t(isLit ? 'media.lightOff' : 'media.lightOn')}
+          onPress={() => setIsLit(!isLit)}
+        />
+      </View>
+      <Viewfinder
+        ref={view}
+        mode={mode}
+        facing={isFront ? 'front' : 'back'}
+        enableTorch={isLit && isReady}
+        onReadyChange={setIsReady}
+      />
+      {'itemId' in destination && (
+        <ModeSwitch mode={mode} disabled={!!filming || isSaving} onChange={setMode} />
+      )}
+      <View style={[styles.bar, styles.foot]}>
+        <View style={styles.slot}>
+          {lastPhotoId && !filming && (
+            <IconButton
+              icon="brush"
+              label={t('media.annotate')}
+              color="onAccent"
+              fill="accent"
+              onPress={() => navigation.replace('Annotate', { destination, photoId: lastPhotoId })}
+            />
+          )}
+        </View>
+        <Shutter does={press} isBusy={isSaving} disabled={!isReady} onPress={presses[press]} />
+        <IconButton
+          {...ON_STAGE}
+          icon="camera-reverse-outline"
+          label={t('media.flip')}
+          disabled={!!filming}
+          onPress={() => setIsFront(!isFront)}
+        />
+      </View>
+    </SafeAreaView>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: { flex: 1, gap: spacing.md, paddingTop: spacing.md, paddingBottom: spacing.lg },
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingHorizontal: spacing.gutter,
+  },
+  foot: { paddingHorizontal: spacing.xxl },
+  slot: { width: TOUCH_TARGET },
+});
