@@ -1,3 +1,11 @@
+import { HeldPlansListener } from './HeldPlansListener';
+import { TrackingListener } from './TrackingListener';
+
 export function PlaceListeners() {
-  return null;
+  return (
+    <>
+      <HeldPlansListener />
+      <TrackingListener />
+    </>
+  );
 }

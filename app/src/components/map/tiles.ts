@@ -36,11 +36,11 @@ export const tilesIn = ({ z, x, y, columns, rows }: TileBlock): Tile[] =>
     y: y + Math.floor(index / columns),
   }));
 
-export const regionOf = ({ z, x, y, columns, rows }: TileBlock): Region => ({
+export const regionOf = ({ z, x, y }: Tile): Region => ({
   x: x / 2 ** z,
   y: y / 2 ** z,
-  width: columns / 2 ** z,
-  height: rows / 2 ** z,
+  width: 1 / 2 ** z,
+  height: 1 / 2 ** z,
 });
 
 export const tileAddress = (template: string, tile: Tile): string =>

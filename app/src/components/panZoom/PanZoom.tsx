@@ -17,7 +17,6 @@ import { ViewportContext, frameOf, glideTo, jumpTo } from './viewport';
 
 export interface PanZoomHandle {
   zoomBy(factor: number): void;
-  goHome(): void;
 }
 
 interface Props extends TouchHandlers {
@@ -51,7 +50,6 @@ function Surface(props: Omit<Props, 'contentSize'> & { stage: Stage }) {
   const zoomedBy = (factor: number) => zoomed(stage, frameOf(viewport), factor, middleOf(stage));
   useImperativeHandle(ref, () => ({
     zoomBy: (factor) => glideTo(viewport, zoomedBy(factor)),
-    goHome: () => glideTo(viewport, framing(stage, home)),
   }));
 
   // A banner that comes or goes resizes the stage, and must not cost the user their place.

@@ -1,0 +1,53 @@
+import { Image } from 'expo-image';
+import { memo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAnimatedReaction } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { ScaledLayer } from '@/components/panZoom/layers';
+import { frameOf, useViewport } from '@/components/panZoom/viewport';
+import type { TileSet } from '@/device/place.adapters';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { useTheme } from '@/theme';
+import { TILE_POINTS, type Tile, type TileBlock, regionOf, tilesIn, visibleTiles } from './tiles';
+
+interface Props {
+  tiles: TileSet | null;
+}
+
+/** A square of plain ground, which its picture covers if there is one and it arrives. */
+const MapTile = memo(function MapTile({ tiles, ...tile }: Props & Tile) {
+  const { colors } = useTheme();
+  const isOnline = useIsOnline();
+  const [failedWhile, setFailedWhile] = useState<{ isOnline: boolean }>();
+  return (
+    <ScaledLayer region={regionOf(tile)} layoutWidth={TILE_POINTS}>
+      <View aria-hidden style={[styles.ground, { borderColor: colors.chipBorder }]}>
+        {tiles && failedWhile?.isOnline !== isOnline && (
+          <Image alt="" source={tiles.sourceOf(tile)} style={styles.picture} onError={() => setFailedWhile({ isOnline })} />
+        )}
+      </View>
+    </ScaledLayer>
+  );
+});
+
+export function TileLayer({ tiles }: Props) {
+  const viewport = useViewport();
+  const [block, setBlock] = useState<TileBlock>();
+
+  useAnimatedReaction(
+    () => visibleTiles(viewport.stage, frameOf(viewport)),
+    (now, before) => {
+      if (JSON.stringify(now) !== JSON.stringify(before)) scheduleOnRN(setBlock, now);
+    },
+  );
+
+  return (block ? tilesIn(block) : []).map((tile) => (
+    <MapTile key={`${tile.z}/${tile.x}/${tile.y}`} tiles={tiles} {...tile} />
+  ));
+}
+
+const styles = StyleSheet.create({
+  ground: { flex: 1, borderTopWidth: 1, borderLeftWidth: 1 },
+  // Covers the ground's lines, and reaches over the seam with its neighbours.
+  picture: { position: 'absolute', top: -1.5, left: -1.5, right: -0.5, bottom: -0.5 },
+});
