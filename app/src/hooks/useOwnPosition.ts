@@ -10,8 +10,7 @@ import { useLocationWatch } from './useLocationWatch';
 const PATIENCE_MS = 10_000;
 
 export type OwnPosition =
-  | { status: 'found'; fix: Fix }
-  | { status: 'searching' | 'notFound' | 'refused'; fix?: undefined };
+  { status: 'found'; fix: Fix } | { status: 'searching' | 'notFound' | 'refused'; fix?: undefined };
 
 /** Asks once, then notices a change made in system settings or by turning tracking on. */
 function useLocationAllowed(): boolean | undefined {
@@ -21,7 +20,9 @@ function useLocationAllowed(): boolean | undefined {
   const hasAsked = isAllowed !== undefined;
 
   useEffect(() => {
-    getAdapters().location.ask('foreground').then(setAllowed, () => setAllowed(false));
+    getAdapters()
+      .location.ask('foreground')
+      .then(setAllowed, () => setAllowed(false));
   }, []);
 
   useEffect(() => {

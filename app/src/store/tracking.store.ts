@@ -36,7 +36,10 @@ export async function loadChoice(): Promise<Choice> {
 
 export async function saveChoice(choice: Choice): Promise<void> {
   useTrackingStore.setState({ choice });
-  await getAdapters().storage.setItem(KEY, JSON.stringify({ choice, registeredAt: registeredAt() }));
+  await getAdapters().storage.setItem(
+    KEY,
+    JSON.stringify({ choice, registeredAt: registeredAt() }),
+  );
 }
 
 onUnregister(() => getAdapters().storage.removeItem(KEY));

@@ -19,7 +19,8 @@ let stopTask: (() => void) | undefined;
 /** A browser has one location permission, and its "background" lasts as long as the tab. */
 export const placeStandIns: PlaceAdapters = {
   location: {
-    readAccess: async () => ((await getForegroundPermissionsAsync()).granted ? 'background' : 'none'),
+    readAccess: async () =>
+      (await getForegroundPermissionsAsync()).granted ? 'background' : 'none',
     ask: async () => (await requestForegroundPermissionsAsync()).granted,
     watch,
     async startBackground() {

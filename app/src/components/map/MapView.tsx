@@ -52,7 +52,13 @@ export function MapView({ item, user }: Props) {
             {user && <OwnMarker fix={user} />}
             {item && (
               <MarkerLayer region={squareAround(item, 0)}>
-                <Pin x={0} y={0} color="accent" role="img" aria-label={t('place.map.itemPosition')} />
+                <Pin
+                  x={0}
+                  y={0}
+                  color="accent"
+                  role="img"
+                  aria-label={t('place.map.itemPosition')}
+                />
               </MarkerLayer>
             )}
             <ScaleBar latitude={framed[0]?.lat ?? 0} />
@@ -60,9 +66,21 @@ export function MapView({ item, user }: Props) {
         }
       />
       <Card flush style={styles.controls}>
-        <IconButton icon="add" label={t('place.map.zoomIn')} onPress={() => surface.current?.zoomBy(2)} />
-        <IconButton icon="remove" label={t('place.map.zoomOut')} onPress={() => surface.current?.zoomBy(0.5)} />
-        <IconButton icon="locate-outline" label={t('place.map.centre')} onPress={() => setFramed(places)} />
+        <IconButton
+          icon="add"
+          label={t('place.map.zoomIn')}
+          onPress={() => surface.current?.zoomBy(2)}
+        />
+        <IconButton
+          icon="remove"
+          label={t('place.map.zoomOut')}
+          onPress={() => surface.current?.zoomBy(0.5)}
+        />
+        <IconButton
+          icon="locate-outline"
+          label={t('place.map.centre')}
+          onPress={() => setFramed(places)}
+        />
       </Card>
       {tiles?.attribution ? (
         <Typography variant="caption" style={[styles.credit, { backgroundColor: colors.surface }]}>

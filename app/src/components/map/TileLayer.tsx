@@ -23,7 +23,12 @@ const MapTile = memo(function MapTile({ tiles, ...tile }: Props & Tile) {
     <ScaledLayer region={regionOf(tile)} layoutWidth={TILE_POINTS}>
       <View aria-hidden style={[styles.ground, { borderColor: colors.chipBorder }]}>
         {tiles && failedWhile?.isOnline !== isOnline && (
-          <Image alt="" source={tiles.sourceOf(tile)} style={styles.picture} onError={() => setFailedWhile({ isOnline })} />
+          <Image
+            alt=""
+            source={tiles.sourceOf(tile)}
+            style={styles.picture}
+            onError={() => setFailedWhile({ isOnline })}
+          />
         )}
       </View>
     </ScaledLayer>

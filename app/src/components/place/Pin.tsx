@@ -17,7 +17,13 @@ export function Pin({ x, y, color, faint, ...view }: Props) {
   const { colors } = useTheme();
   return (
     <View accessible {...view} style={[styles.pin, { left: `${x * 100}%`, top: `${y * 100}%` }]}>
-      <View style={[styles.head, faint && styles.faint, { backgroundColor: colors[color], borderColor: colors.onStage }]}>
+      <View
+        style={[
+          styles.head,
+          faint && styles.faint,
+          { backgroundColor: colors[color], borderColor: colors.onStage },
+        ]}
+      >
         <View style={[styles.eye, { backgroundColor: colors.onStage }]} />
       </View>
     </View>

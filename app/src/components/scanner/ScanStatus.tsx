@@ -34,7 +34,10 @@ export function ScanStatus({ hint, isBusy, refusal }: Props) {
     );
   }
   return (
-    <View aria-live="polite" style={[styles.status, styles.hint, { backgroundColor: colors.brand }]}>
+    <View
+      aria-live="polite"
+      style={[styles.status, styles.hint, { backgroundColor: colors.brand }]}
+    >
       {isBusy && <ActivityIndicator aria-hidden color={colors.onBrand} />}
       <Typography variant="small" color="onBrand" centered style={styles.words}>
         {isBusy ? t('place.scanner.looking') : (hint ?? t('place.scanner.hint'))}

@@ -39,8 +39,19 @@ export function Scanner({ title, hint, onCode, onClose, isActive = true }: Props
     const code = typed.trim();
     const buttons = (
       <ButtonRow>
-        <Button grow variant="outline" label={t('place.scanner.useCamera')} onPress={() => setTyped(undefined)} />
-        <Button grow label={t('place.scanner.useCode')} loading={isBusy} disabled={!code} onPress={() => submit(code)} />
+        <Button
+          grow
+          variant="outline"
+          label={t('place.scanner.useCamera')}
+          onPress={() => setTyped(undefined)}
+        />
+        <Button
+          grow
+          label={t('place.scanner.useCode')}
+          loading={isBusy}
+          disabled={!code}
+          onPress={() => submit(code)}
+        />
       </ButtonRow>
     );
     return (
@@ -63,7 +74,12 @@ export function Scanner({ title, hint, onCode, onClose, isActive = true }: Props
   }
 
   const typeInstead = (
-    <Button variant="outline" icon="keypad-outline" label={t('place.scanner.typeCode')} onPress={() => setTyped('')} />
+    <Button
+      variant="outline"
+      icon="keypad-outline"
+      label={t('place.scanner.typeCode')}
+      onPress={() => setTyped('')}
+    />
   );
   return (
     <Screen {...topBar} footer={typeInstead} contentStyle={{ backgroundColor: colors.stage }}>

@@ -61,7 +61,13 @@ export function Viewfinder({ onSight }: Props) {
       )}
       <View aria-hidden style={styles.corners}>
         <Svg viewBox="0 0 100 100" width="100%" height="100%">
-          <Path d={CORNERS} fill="none" stroke={colors.accent} strokeWidth={2} strokeLinecap="round" />
+          <Path
+            d={CORNERS}
+            fill="none"
+            stroke={colors.accent}
+            strokeWidth={2}
+            strokeLinecap="round"
+          />
         </Svg>
       </View>
       <IconButton

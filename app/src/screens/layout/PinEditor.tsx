@@ -40,8 +40,14 @@ export function PinEditor({ details }: Props) {
   if (!plan || openingId === undefined) {
     return (
       <Screen title={t('place.layout.title')}>
-        {plan ? <Loading /> : (
-          <EmptyState icon="grid-outline" title={t('place.layout.none')} message={t('place.layout.noneHint')} />
+        {plan ? (
+          <Loading />
+        ) : (
+          <EmptyState
+            icon="grid-outline"
+            title={t('place.layout.none')}
+            message={t('place.layout.noneHint')}
+          />
         )}
       </Screen>
     );
@@ -54,7 +60,12 @@ export function PinEditor({ details }: Props) {
       hint: id === pin?.layoutId ? t('place.layout.pinnedHere', { itemId: item.id }) : undefined,
     }));
     const picked = await sheet.open<string>((close) => (
-      <OptionSheet title={t('place.layout.choosePlan')} options={options} selected={plan.id} onPick={close} />
+      <OptionSheet
+        title={t('place.layout.choosePlan')}
+        options={options}
+        selected={plan.id}
+        onPick={close}
+      />
     ));
     if (picked) setChosenId(picked);
   };
@@ -66,7 +77,11 @@ export function PinEditor({ details }: Props) {
       ground="well"
       actions={
         layouts.length > 1 && (
-          <IconButton icon="layers-outline" label={t('place.layout.choosePlan')} onPress={choosePlan} />
+          <IconButton
+            icon="layers-outline"
+            label={t('place.layout.choosePlan')}
+            onPress={choosePlan}
+          />
         )
       }
       footer={
@@ -75,7 +90,12 @@ export function PinEditor({ details }: Props) {
             {t(`place.layout.${isDraftHere ? 'unsaved' : hintFor(details)}`)}
           </Typography>
           {rights.contribute && (
-            <Button label={t('common.save')} disabled={!isDraftHere} style={styles.save} onPress={save} />
+            <Button
+              label={t('common.save')}
+              disabled={!isDraftHere}
+              style={styles.save}
+              onPress={save}
+            />
           )}
         </ButtonRow>
       }

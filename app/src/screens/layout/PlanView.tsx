@@ -31,7 +31,10 @@ export function PlanView({ plan, itemId, ownPin, onDrop }: Props) {
   const picture = useHeldFile(plan.imageUrl);
   const { pins, hasMore } = usePlanPins(plan.id);
   const others = useMemo(() => pins.filter((pin) => pin.itemId !== itemId), [pins, itemId]);
-  const open = useCallback((id: string) => navigation.push('Details', { itemId: id }), [navigation]);
+  const open = useCallback(
+    (id: string) => navigation.push('Details', { itemId: id }),
+    [navigation],
+  );
 
   if (picture.error) return <ErrorState error={picture.error} onRetry={picture.retry} />;
   if (!picture.uri) return <Loading />;
@@ -56,7 +59,13 @@ export function PlanView({ plan, itemId, ownPin, onDrop }: Props) {
           <MarkerLayer>
             <OtherPins pins={others} onActivate={open} />
             {ownPin && (
-              <Pin x={ownPin.x} y={ownPin.y} color="accent" role="img" aria-label={t('place.layout.ownPin', { itemId })} />
+              <Pin
+                x={ownPin.x}
+                y={ownPin.y}
+                color="accent"
+                role="img"
+                aria-label={t('place.layout.ownPin', { itemId })}
+              />
             )}
           </MarkerLayer>
         }
@@ -73,7 +82,10 @@ export function PlanView({ plan, itemId, ownPin, onDrop }: Props) {
         />
       </PanZoom>
       {hasMore && (
-        <Notice message={t('place.layout.manyPins', { limit: PINS_PER_PLAN })} style={styles.notice} />
+        <Notice
+          message={t('place.layout.manyPins', { limit: PINS_PER_PLAN })}
+          style={styles.notice}
+        />
       )}
     </>
   );

@@ -57,7 +57,11 @@ export function MapFooter({ details: { item, borrowedLocation }, own }: Props) {
           {aboutUser()}
         </Typography>
         {own.status === 'refused' && (
-          <Button variant="text" label={t('media.openSettings')} onPress={() => getAdapters().openSettings()} />
+          <Button
+            variant="text"
+            label={t('media.openSettings')}
+            onPress={() => getAdapters().openSettings()}
+          />
         )}
       </View>
     </View>

@@ -26,7 +26,11 @@ export function MapScreen({ route }: ScreenProps<'Map'>) {
         {place || own.fix ? (
           <MapView item={place} user={own.fix} />
         ) : (
-          <EmptyState icon="map-outline" title={t('place.map.nothing')} message={t('place.map.nothingHint')} />
+          <EmptyState
+            icon="map-outline"
+            title={t('place.map.nothing')}
+            message={t('place.map.nothingHint')}
+          />
         )}
         <MapFooter details={details} own={own} />
       </Card>
