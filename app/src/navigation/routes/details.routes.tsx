@@ -1,4 +1,8 @@
 import type { Values } from '@pindocket/contract';
+import { DetailsScreen } from '@/screens/details/DetailsScreen';
+import { HistoryScreen } from '@/screens/details/HistoryScreen';
+import { NewItemScreen } from '@/screens/details/NewItemScreen';
+import { Stack } from '../stack';
 
 export type DetailsRoutes = {
   /** With `actionId`, from a scanned code, the page asks whether to run that action. */
@@ -14,4 +18,10 @@ export type DetailsRoutes = {
   History: { itemId: string };
 };
 
-export const detailsScreens = <></>;
+export const detailsScreens = (
+  <>
+    <Stack.Screen name="Details" component={DetailsScreen} />
+    <Stack.Screen name="NewItem" component={NewItemScreen} />
+    <Stack.Screen name="History" component={HistoryScreen} />
+  </>
+);

@@ -1,0 +1,85 @@
+import { create } from 'zustand';
+import { t } from '@/i18n';
+import { type Unsent, discardDraft, sendDraft } from '@/offline/drafts/sendDraft';
+import { ask } from '@/store/dialog.store';
+import { allDrafts, findDraft, keepDraft } from '@/store/drafts.store';
+import { isUnreachable } from '@/utils/describeError';
+import { type ActionDraft, type Draft, waitsForAnother } from '@/utils/drafts/draft';
+import { describeRefusal } from '@/utils/fieldFaults';
+import { showToast } from '@/utils/toast';
+import { askForInputs } from './askForInputs';
+import { submitDraft } from './submitDraft';
+
+interface ReviewState {
+  sendingId?: string;
+  /** Why each draft's last try failed. */
+  reasons: Record<string, string | undefined>;
+}
+
+const useReview = create<ReviewState>(() => ({ reasons: {} }));
+
+const setReason = (id: string, reason?: string) =>
+  useReview.setState(({ reasons }) => ({ reasons: { ...reasons, [id]: reason } }));
+
+async function noteUnsent({ draft, error, theirs }: Unsent) {
+  setReason(draft.id, theirs ? t('details.drafts.changed') : describeRefusal(error, draft.fields));
+  // After a 401 the drafts are out of reach, and stay as they were.
+  if (findDraft(draft.id)) await keepDraft(draft);
+}
+
+async function whileSending<Result>(id: string, send: () => Promise<Result>): Promise<Result> {
+  setReason(id);
+  useReview.setState({ sendingId: id });
+  return send().finally(() => useReview.setState({ sendingId: undefined }));
+}
+
+async function sendOne(draft: Draft): Promise<void> {
+  const submission = await whileSending(draft.id, () => submitDraft(draft));
+  if (submission.end === 'sent') showToast(t('details.drafts.sent', { count: 1 }));
+  if (submission.end === 'stopped' && submission.error) {
+    await noteUnsent({ draft: submission.draft, error: submission.error });
+  }
+}
+
+/** Asks nothing. A refused draft stays with its reason, and holds up only the later ones of its item. */
+async function sendAll(chosen: readonly Draft[]): Promise<void> {
+  let sent = 0;
+  for (const { id } of chosen) {
+    // Read afresh, since sending one draft moves the next of its item on to the new version.
+    const draft = findDraft(id);
+    if (!draft || waitsForAnother(draft, allDrafts())) continue;
+    const outcome = await whileSending(id, () => sendDraft(draft));
+    if ('sent' in outcome) sent += 1;
+    else {
+      await noteUnsent(outcome);
+      if (isUnreachable(outcome.error)) break;
+    }
+  }
+  const left = chosen.length - sent;
+  if (left === 0) showToast(t('details.drafts.sent', { count: sent }));
+  else showToast(t('details.drafts.left', { count: left }), { tone: 'danger' });
+}
+
+async function discard({ id }: Draft): Promise<void> {
+  const isAgreed = await ask({
+    title: t('details.drafts.discardTitle'),
+    message: t('details.drafts.discardMessage'),
+    options: [{ value: true, label: t('common.discard'), destructive: true }],
+  });
+  if (isAgreed) await discardDraft(id);
+}
+
+async function editInputs(draft: ActionDraft): Promise<void> {
+  const keep = (edited: Draft) => keepDraft(edited).then(() => ({ end: 'kept' }) as const);
+  await askForInputs(draft, keep, t('details.drafts.keep'));
+}
+
+const review = { sendOne, sendAll, discard, editInputs };
+
+/** What the user can do with kept drafts. With an ID, also how that one stands. */
+export function useDraftReview(draftId?: string) {
+  const isBusy = useReview(({ sendingId }) => sendingId !== undefined);
+  const isSending = useReview(({ sendingId }) => sendingId !== undefined && sendingId === draftId);
+  const reason = useReview(({ reasons }) => reasons[draftId ?? '']);
+  return { ...review, isBusy, isSending, reason };
+}

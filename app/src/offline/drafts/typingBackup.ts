@@ -1,0 +1,47 @@
+import { t } from '@/i18n';
+import { backUpTyping, closeForm, dropTyping } from '@/store/drafts.store';
+import type { Draft } from '@/utils/drafts/draft';
+import { showToast } from '@/utils/toast';
+
+/**
+ * Keeps one form's typing on disk. Each change is written at once, and those that come while a
+ * write is under way share the next, so there is no timer for a kill to outrun.
+ */
+export function createTypingBackup() {
+  let writes = Promise.resolve();
+  let waiting: Draft | undefined;
+  let id: string | undefined;
+  let hasFailed = false;
+
+  function enqueue(write: () => Promise<void>): Promise<void> {
+    writes = writes.then(write).catch(() => {
+      if (!hasFailed) showToast(t('details.notBackedUp'), { tone: 'danger' });
+      hasFailed = true;
+    });
+    return writes;
+  }
+
+  const end = ({ drop }: { drop: boolean }) =>
+    enqueue(async () => {
+      const ended = id;
+      if (!ended) return;
+      id = undefined;
+      if (drop) await dropTyping(ended);
+      closeForm(ended);
+    });
+
+  return {
+    save(draft: Draft): Promise<void> {
+      waiting = draft;
+      return enqueue(async () => {
+        if (waiting !== draft) return;
+        id = draft.id;
+        await backUpTyping(draft);
+      });
+    },
+    /** The typing was sent, kept, undone or discarded. */
+    drop: () => end({ drop: true }),
+    /** The form is gone. Whatever was not dropped is now listed as a draft. */
+    release: () => end({ drop: false }),
+  };
+}

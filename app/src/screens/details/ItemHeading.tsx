@@ -1,0 +1,44 @@
+import type { DataItem, ServiceConfig } from '@pindocket/contract';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { StatusPill, toneOf } from '@/components/ui/StatusPill';
+import { Typography } from '@/components/ui/Typography';
+import { spacing } from '@/theme';
+import { formatWhen } from '@/utils/format';
+import { describeItem } from '@/utils/itemWords';
+
+interface Props {
+  service: ServiceConfig;
+  item: DataItem;
+}
+
+export function ItemHeading({ service, item }: Props) {
+  const { t } = useTranslation();
+  return (
+    <View testID="item-heading">
+      <View style={styles.state}>
+        <StatusPill label={item.status} tone={toneOf(service, item.status)} />
+        <Typography variant="small" color="muted">
+          {t('details.updated', { when: formatWhen(item.updatedAt) })}
+        </Typography>
+      </View>
+      <Typography role="heading" variant="title" numberOfLines={4} selectable>
+        {item.title}
+      </Typography>
+      <Typography variant="small" color="muted" numberOfLines={2} style={styles.about}>
+        {describeItem(service, item).join(' · ') || service.name}
+      </Typography>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  state: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+    marginBottom: spacing.sm,
+  },
+  about: { marginTop: 2 },
+});
