@@ -36,3 +36,6 @@ export const indexedPart = (field: FieldDef, value: Sql): Sql =>
   field.type === 'text' ? sql`left(${value}, ${sql.lit(INDEXED_LENGTH)})` : value;
 
 export const indexed = (field: FieldDef): Sql => indexedPart(field, comparable(field));
+
+/** The ID and the title have no index of their own, since the search index finds them. */
+export const isFoundBySearch = ({ key }: FieldDef): boolean => key === 'id' || key === 'title';

@@ -10,6 +10,7 @@ import {
 import { type SqlBool, sql } from 'kysely';
 import type { Database } from '../../database/tables';
 import { type Sql, indexed } from './expressions';
+import { sortKey } from './sortKey';
 import { allOf, passes } from './where';
 
 export const INDEX_PREFIX = 'field_';
@@ -26,8 +27,16 @@ const keyOf = (field: FieldDef) => sql`(${indexed(field)})`;
 
 export const partitionName = (service: ServiceDef): string => `items_of_${service.id}`;
 
-/** One index finds a value's rows in list order. A second walks that order for a range of values. */
+/**
+ * One index finds a value's rows in list order, and a second walks that order for a range of values.
+ * The title's one index sorts by it.
+ */
 function fieldIndexes(field: FieldDef): Index[] {
+  if (field.key === 'title')
+    return [
+      { purpose: field.key, keys: [sql`(${sortKey({ field, descending: false })})`, LIST_ORDER] },
+    ];
+  if (isFoundBySearch(field)) return [];
   const byValue = { purpose: field.key, keys: [keyOf(field), LIST_ORDER] };
   if (field.type !== 'number' && field.type !== 'date') return [byValue];
   return [

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import type { Database } from '../../database/tables';
 import type { ItemQuery, ItemSort, PageRequest } from '../items.store';
-import { type Sql, inService } from './expressions';
+import { type Sql, inService, isFoundBySearch } from './expressions';
 import type { ItemRow } from './rows';
 import { sortKey } from './sortKey';
 import { allOf, whereFor } from './where';
@@ -47,7 +47,11 @@ async function probeThenGather(db: Database, query: ItemQuery, { limit, after }:
 
 /** Whether some index gives the query's rows already in list order. */
 function hasOrderedIndex({ needles = [], tests = [] }: ItemQuery): boolean {
-  if (needles.length > 0 || tests.some(({ op }) => op === 'contains')) return false;
+  if (
+    needles.length > 0 ||
+    tests.some(({ op, field }) => op === 'contains' || isFoundBySearch(field))
+  )
+    return false;
   return tests.length === 0 || tests.some(({ op, value }) => op !== 'neq' && value !== null);
 }
 

@@ -9,6 +9,7 @@ import {
   inService,
   indexed,
   indexedPart,
+  isFoundBySearch,
 } from './expressions';
 
 export const allOf = (parts: Sql[]): Sql =>
@@ -21,6 +22,8 @@ const anyOf = (parts: Sql[]): Sql =>
 const hasNeedle = (needle: string): Sql => sql`search_text like ${`%${needle}%`}`;
 
 function equals(field: FieldDef, value: FieldValue): Sql {
+  if (isFoundBySearch(field))
+    return allOf([hasNeedle(wordsOf(String(value))), sql`${comparable(field)} = ${value}`]);
   const byIndex = sql`${indexed(field)} = ${indexedPart(field, sql.val(value))}`;
   // A text this short is indexed whole, and a second test of it would halve the planner's estimate.
   return String(value).length < INDEXED_LENGTH
