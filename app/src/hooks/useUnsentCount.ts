@@ -1,11 +1,12 @@
 import { useStore } from 'zustand';
+import { useDraftCount } from '@/store/drafts.store';
 import { useWorkspace } from '@/store/workspace.store';
 
 export function useUnsentCounts() {
   const { state } = useWorkspace().queue;
   const all = useStore(state, ({ ops, unreadable }) => ops.length + unreadable.length);
   const waiting = useStore(state, ({ ops }) => ops.filter((op) => op.state !== 'failed').length);
-  return { waiting, failed: all - waiting, drafts: 0 };
+  return { waiting, failed: all - waiting, drafts: useDraftCount() };
 }
 
 export function useUnsentCount(): number {
