@@ -1,0 +1,45 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join, resolve } from 'node:path';
+import { scratchDatabase } from '@pindocket/dev/database/databases';
+import { seedDemo } from '@pindocket/dev/demo/seedDemo';
+import { buildConsole } from '@pindocket/dev/tools';
+import { openBackend } from '@pindocket/server/openBackend';
+import { parseSettings } from '@pindocket/server/settings';
+import { servePreview } from './preview';
+
+async function seedTemplate(DATABASE_URL: string, MEDIA_DIR: string) {
+  const backend = await openBackend(parseSettings({ DATABASE_URL, MEDIA_DIR }));
+  await seedDemo(backend).finally(() => backend.close());
+}
+
+/** Builds the preview and the console once, and seeds the demo that each test gets a copy of. */
+export default async function globalSetup() {
+  const { PREVIEW_URL, PREVIEW_DIR } = process.env;
+  const template = await scratchDatabase();
+  const scratch = await mkdtemp(join(tmpdir(), 'pindocket-journeys-'));
+  const media = join(scratch, 'media');
+  const cleanUp = async () => {
+    await template.drop();
+    await rm(scratch, { recursive: true, force: true });
+  };
+
+  const [preview] = await Promise.all([
+    PREVIEW_URL ? undefined : servePreview(resolve(PREVIEW_DIR || join(scratch, 'preview'))),
+    buildConsole(),
+    seedTemplate(template.url, media),
+  ]).catch(async (error: unknown) => {
+    await cleanUp();
+    throw error;
+  });
+  Object.assign(process.env, {
+    PREVIEW_URL: preview?.url ?? PREVIEW_URL,
+    DEMO_DATABASE: template.name,
+    DEMO_MEDIA: media,
+  });
+
+  return async () => {
+    await preview?.stop();
+    await cleanUp();
+  };
+}
