@@ -1,0 +1,97 @@
+import { screen, userEvent } from '@testing-library/react-native';
+import { requestRecordingPermissionsAsync } from 'expo-audio';
+import { Camera } from 'expo-camera';
+import { phoneVideo } from '@/device/media/phoneVideo';
+import { navigationRef } from '@/navigation/navigationRef';
+import { ITEM, phoneWith, pushScreen, queuedPayloads } from '../../../../test/media';
+import { CameraScreen } from './CameraScreen';
+
+const mockLens = {
+  takePictureAsync: jest.fn(async () => ({ uri: 'file:///cache/4000x3000.jpg' })),
+  stopRecording: jest.fn(),
+  recordAsync: jest.fn(
+    (_options: object) =>
+      new Promise((resolve) => {
+        mockLens.stopRecording.mockImplementation(() => resolve({ uri: 'file:///cache/clip.mov' }));
+      }),
+  ),
+};
+
+jest.mock('expo-camera', () => {
+  const { useEffect, useImperativeHandle } = jest.requireActual('react');
+  return {
+    Camera: { requestCameraPermissionsAsync: jest.fn(async () => ({ granted: true })) },
+    CameraView({ ref, onCameraReady }: { ref: unknown; onCameraReady: () => void }) {
+      useImperativeHandle(ref, () => mockLens);
+      useEffect(() => onCameraReady(), [onCameraReady]);
+      return null;
+    },
+  };
+});
+
+const press = async (name: string, role = 'button') =>
+  userEvent.press(await screen.findByRole(role, { name, disabled: false }));
+
+async function show(oneShot = false) {
+  const adapters = await phoneWith();
+  adapters.video.record = phoneVideo.record;
+  const options = { reaches: ['Annotate' as const] };
+  await pushScreen('Camera', CameraScreen, { destination: ITEM, oneShot }, options);
+  return adapters;
+}
+
+beforeEach(() => jest.clearAllMocks());
+
+test('from the shortcut, the shutter saves at once, closes the camera and offers Annotate', async () => {
+  await show(true);
+  await press('Take photo');
+  await screen.findByText('Photo saved');
+  expect(await queuedPayloads()).toMatchObject([{ type: 'photo', widthPx: 2560, heightPx: 1920 }]);
+  expect(navigationRef.getCurrentRoute()?.name).not.toBe('Camera');
+  expect(requestRecordingPermissionsAsync).not.toHaveBeenCalled();
+  await press('Annotate');
+  expect(navigationRef.getCurrentRoute()?.name).toBe('Annotate');
+});
+
+test('from Attachments, the camera stays open for more', async () => {
+  await show();
+  await press('Take photo');
+  await screen.findByText('1 photo saved');
+  await press('Take photo');
+  await screen.findByText('2 photos saved');
+  expect(await queuedPayloads()).toHaveLength(2);
+});
+
+test('a video is limited in length and size, and closing the camera saves it', async () => {
+  await show();
+  await press('Video', 'radio');
+  await press('Start recording');
+  const [options] = mockLens.recordAsync.mock.calls[0] as [{ maxFileSize: number }];
+  expect(options).toMatchObject({ maxDuration: 120 });
+  expect(options.maxFileSize).toBeLessThan(100 * 2 ** 20);
+  await press('Close');
+  await screen.findByText('Video saved');
+  expect(await queuedPayloads()).toMatchObject([
+    { type: 'video', mimeType: 'video/quicktime', thumbFile: expect.stringMatching(/\.jpg$/) },
+  ]);
+});
+
+test('a photo that cannot be stored is reported, never shown as saved', async () => {
+  const { files } = await show(true);
+  files.adopt.mockRejectedValueOnce(new Error('No space left'));
+  await press('Take photo');
+  expect(await screen.findByText(/space/)).toBeOnTheScreen();
+  expect(navigationRef.getCurrentRoute()?.name).toBe('Camera');
+  expect(await queuedPayloads()).toEqual([]);
+});
+
+test('without the camera it explains why and links to the settings', async () => {
+  jest
+    .mocked(Camera.requestCameraPermissionsAsync)
+    .mockResolvedValueOnce({ granted: false } as never);
+  const { openSettings } = await show();
+  await press('Open settings');
+  expect(screen.getByText('Camera access is off')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Take photo' })).toBeDisabled();
+  expect(openSettings).toHaveBeenCalled();
+});
