@@ -7,6 +7,7 @@ import { Sheet } from '@/components/sheets/Sheet';
 import { Button } from '@/components/ui/Button';
 import { SearchField } from '@/components/ui/SearchField';
 import { useItemList } from '@/hooks/useItemList';
+import { useLookupScan } from '@/hooks/useLookupScan';
 import { usePeople } from '@/hooks/usePeople';
 import { useService } from '@/store/config.store';
 import { spacing } from '@/theme';
@@ -45,8 +46,14 @@ interface Props {
 
 export function LookupPicker({ title, serviceId, selectedId, canClear, onPick }: Props) {
   const { t } = useTranslation();
+  const { scanLookup } = useLookupScan();
   const [search, setSearch] = useState('');
   const list = { search, selectedId, onPick };
+
+  async function scan() {
+    const scanned = await scanLookup(serviceId);
+    if (scanned) onPick(scanned);
+  }
 
   const clear = canClear && selectedId !== undefined && (
     <Button variant="outline" label={t('common.clear')} onPress={() => onPick(null)} />
@@ -57,6 +64,7 @@ export function LookupPicker({ title, serviceId, selectedId, canClear, onPick }:
         label={t('details.picker.search')}
         value={search}
         onChangeText={setSearch}
+        action={{ icon: 'qr-code-outline', label: t('details.picker.scan'), onPress: scan }}
         style={styles.search}
       />
       {serviceId === PEOPLE ? <People {...list} /> : <Items serviceId={serviceId} {...list} />}
