@@ -4,6 +4,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { cleanupAsync, renderAsync } from '@testing-library/react-native';
 import type { ComponentType, ReactElement } from 'react';
 import { InterfaceProviders } from '@/context/InterfaceProviders';
+import { OfflineProvider } from '@/context/OfflineProvider';
 import { provideAdapters } from '@/device/adapters';
 import { NavigationRoot } from '@/navigation/NavigationRoot';
 import type { MainRoutes, ScreenProps } from '@/navigation/types';
@@ -57,14 +58,20 @@ export async function renderScreen<Name extends keyof MainRoutes>(
   if (!useSessionStore.getState().registration) await registerPhone(phone);
   await renderAsync(
     <InterfaceProviders>
-      <NavigationRoot>
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
-          <Stack.Screen name={name} component={component as ComponentType} initialParams={params} />
-          {reaches.map((other) => (
-            <Stack.Screen key={other} name={other} component={Elsewhere} />
-          ))}
-        </Stack.Navigator>
-      </NavigationRoot>
+      <OfflineProvider>
+        <NavigationRoot>
+          <Stack.Navigator screenOptions={{ headerShown: false }}>
+            <Stack.Screen
+              name={name}
+              component={component as ComponentType}
+              initialParams={params}
+            />
+            {reaches.map((other) => (
+              <Stack.Screen key={other} name={other} component={Elsewhere} />
+            ))}
+          </Stack.Navigator>
+        </NavigationRoot>
+      </OfflineProvider>
     </InterfaceProviders>,
   );
 }

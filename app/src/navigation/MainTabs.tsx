@@ -1,13 +1,59 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { HomeScreen } from '@/screens/home/HomeScreen';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { guardScreen } from '@/components/CrashBoundary';
+import { Icon } from '@/components/ui/Icon';
+import { Typography } from '@/components/ui/Typography';
+import { SettingsScreen } from '@/screens/settings/SettingsScreen';
+import { fonts, spacing } from '@/theme';
+import { HomeStack } from './HomeStack';
 import type { TabRoutes } from './types';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
+const BAR_HEIGHT = 62;
+const ICONS = { Home: 'home', Inbox: 'mail', Scan: 'qr-code', Settings: 'settings' } as const;
+
 export function MainTabs() {
+  const { t } = useTranslation();
+  const { bottom } = useSafeAreaInsets();
   return (
-    <Tabs.Navigator screenOptions={{ headerShown: false }}>
-      <Tabs.Screen name="Home" component={HomeScreen} />
+    <Tabs.Navigator
+      screenLayout={guardScreen}
+      screenOptions={({ route: { name } }) => ({
+        headerShown: false,
+        tabBarStyle: [styles.bar, { height: BAR_HEIGHT + bottom }],
+        tabBarBadgeStyle: styles.badge,
+        tabBarLabelPosition: 'below-icon',
+        tabBarAccessibilityLabel: t(`home.tabs.${name}`),
+        tabBarIcon: ({ focused }) => (
+          <Icon
+            name={focused ? ICONS[name] : `${ICONS[name]}-outline`}
+            size={24}
+            color={focused ? 'tint' : 'muted'}
+          />
+        ),
+        tabBarLabel: ({ focused }) => (
+          <Typography
+            variant="caption"
+            color={focused ? 'tint' : 'muted'}
+            maxFontSizeMultiplier={1.2}
+            style={focused && styles.active}
+          >
+            {t(`home.tabs.${name}`)}
+          </Typography>
+        ),
+      })}
+    >
+      <Tabs.Screen name="Home" component={HomeStack} />
+      <Tabs.Screen name="Settings" component={SettingsScreen} />
     </Tabs.Navigator>
   );
 }
+
+const styles = StyleSheet.create({
+  bar: { paddingTop: spacing.xs / 2 },
+  active: { fontFamily: fonts.semibold },
+  badge: { fontFamily: fonts.semibold, fontSize: 11 },
+});

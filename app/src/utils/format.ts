@@ -81,3 +81,7 @@ export function formatValue(
   if (typeof value === 'number') return formatNumber(value);
   return field.type === 'date' ? formatDay(value) : (title ?? value);
 }
+
+/** A name as it reads mid-sentence: "Work orders" loses its capital, and "HVAC units" keeps its. */
+export const inSentence = (name: string): string =>
+  name.slice(1) === name.slice(1).toLowerCase() ? name.toLowerCase() : name;

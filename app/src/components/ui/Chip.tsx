@@ -9,11 +9,20 @@ interface Props extends Omit<TouchableProps, 'children'> {
   icon?: IconName;
   /** Makes it a checkbox. Without this it is a plain button. */
   selected?: boolean;
+  /** Looks selected, on a plain button. */
+  highlighted?: boolean;
 }
 
-export function Chip({ label, icon, selected, style, ...touchable }: Props) {
+export function Chip({
+  label,
+  icon,
+  selected,
+  highlighted = selected,
+  style,
+  ...touchable
+}: Props) {
   const { colors } = useTheme();
-  const ink = selected ? 'onPrimary' : 'text';
+  const ink = highlighted ? 'onPrimary' : 'text';
   return (
     <Touchable
       role={selected === undefined ? 'button' : 'checkbox'}
@@ -25,7 +34,7 @@ export function Chip({ label, icon, selected, style, ...touchable }: Props) {
       <View
         style={[
           styles.chip,
-          selected
+          highlighted
             ? { backgroundColor: colors.primary, borderColor: colors.tint }
             : { backgroundColor: colors.surface, borderColor: colors.chipBorder },
         ]}

@@ -1,0 +1,77 @@
+import type { ServiceConfig } from '@pindocket/contract';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { type LayoutChangeEvent, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { Chip } from '@/components/ui/Chip';
+import { useSheet } from '@/hooks/useSheet';
+import { CustomFilterSheet } from '@/screens/customFilter/CustomFilterSheet';
+import { spacing } from '@/theme';
+import type { ListFilters } from './useListFilters';
+
+interface Props {
+  service: ServiceConfig;
+  filters: ListFilters;
+}
+
+export function FilterChips({ service, filters }: Props) {
+  const { t } = useTranslation();
+  const sheet = useSheet();
+  const { width } = useWindowDimensions();
+  const row = useRef<ScrollView>(null);
+  const { preset, custom, activeSaved } = filters;
+
+  async function editCustom() {
+    const applied = await sheet.open<ListFilters['custom']>((close) => (
+      <CustomFilterSheet service={service} current={custom} onApply={close} />
+    ));
+    if (applied !== undefined) filters.setCustom(applied);
+  }
+
+  // A list that is narrowed by a chip out of sight would look as if items were missing.
+  const reveal = (isSelected: boolean, { nativeEvent: { layout } }: LayoutChangeEvent) => {
+    const overhang = layout.x + layout.width + spacing.gutter - width;
+    if (isSelected && overhang > 0) row.current?.scrollTo({ x: overhang, animated: false });
+  };
+
+  return (
+    <ScrollView
+      ref={row}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.row}
+      contentContainerStyle={styles.chips}
+    >
+      <Chip
+        icon="options-outline"
+        label={t('filter.title')}
+        highlighted={custom !== null && !activeSaved}
+        onPress={editCustom}
+      />
+      {service.presetFilters.map((filter) => (
+        <Chip
+          key={filter.id}
+          label={filter.name}
+          selected={filter === preset}
+          onLayout={(event) => reveal(filter === preset, event)}
+          onPress={() => filters.setPresetId(filter === preset ? undefined : filter.id)}
+        />
+      ))}
+      {filters.saved.map((filter) => (
+        <Chip
+          key={filter.id}
+          icon="bookmark-outline"
+          label={filter.name}
+          selected={filter === activeSaved}
+          onLayout={(event) => reveal(filter === activeSaved, event)}
+          onPress={() => filters.setCustom(filter === activeSaved ? null : filter)}
+        />
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexGrow: 0, flexShrink: 0 },
+  chips: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingVertical: 6 },
+});
