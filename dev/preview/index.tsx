@@ -2,7 +2,6 @@ import { App } from '@pindocket/app/App';
 import { registerRootComponent } from 'expo';
 import type { Adapters } from '@/device/adapters';
 import { PhoneFrame } from './PhoneFrame';
-import { detailsStandIns } from './standIns/details';
 import { mediaStandIns } from './standIns/media';
 import { offlineStandIns } from './standIns/offline';
 import { placeStandIns } from './standIns/place';
@@ -11,7 +10,6 @@ import { talkStandIns } from './standIns/talk';
 
 const adapters: Adapters = {
   ...sessionStandIns,
-  ...detailsStandIns,
   ...offlineStandIns,
   ...mediaStandIns,
   ...placeStandIns,

@@ -1,4 +1,3 @@
-import type { DetailsAdapters } from './details.adapters';
 import type { MediaAdapters } from './media.adapters';
 import type { OfflineAdapters } from './offline.adapters';
 import type { PlaceAdapters } from './place.adapters';
@@ -7,7 +6,6 @@ import type { TalkAdapters } from './talk.adapters';
 
 /** All that differs between a phone and any other place where the app runs. */
 export type Adapters = SessionAdapters &
-  DetailsAdapters &
   OfflineAdapters &
   MediaAdapters &
   PlaceAdapters &

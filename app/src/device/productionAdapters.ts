@@ -1,5 +1,4 @@
 import type { Adapters } from './adapters';
-import { detailsAdapters } from './details.adapters';
 import { mediaAdapters } from './media.adapters';
 import { offlineAdapters } from './offline.adapters';
 import { placeAdapters } from './place.adapters';
@@ -8,7 +7,6 @@ import { talkAdapters } from './talk.adapters';
 
 export const productionAdapters: Adapters = {
   ...sessionAdapters,
-  ...detailsAdapters,
   ...offlineAdapters,
   ...mediaAdapters,
   ...placeAdapters,

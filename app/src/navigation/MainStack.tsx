@@ -3,7 +3,6 @@ import { OfflineBanner } from '@/components/offline/OfflineBanner';
 import { BannerSlot } from '@/components/ui/Screen';
 import { OfflineProvider } from '@/context/OfflineProvider';
 import { ConfigListener } from '@/listeners/ConfigListener';
-import { DetailsListeners } from '@/listeners/DetailsListeners';
 import { MediaListeners } from '@/listeners/MediaListeners';
 import { OfflineListeners } from '@/listeners/OfflineListeners';
 import { PlaceListeners } from '@/listeners/PlaceListeners';
@@ -37,7 +36,6 @@ export function MainStack() {
           </Stack.Navigator>
           <ConfigListener />
           <OfflineListeners />
-          <DetailsListeners />
           <MediaListeners />
           <PlaceListeners />
           <TalkListeners />

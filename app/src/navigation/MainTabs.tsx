@@ -5,6 +5,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { guardScreen } from '@/components/CrashBoundary';
 import { Icon } from '@/components/ui/Icon';
 import { Typography } from '@/components/ui/Typography';
+import { useUnreadCount } from '@/hooks/useUnreadCount';
+import { InboxScreen } from '@/screens/inbox/InboxScreen';
+import { ScanTabScreen } from '@/screens/scan/ScanTabScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 import { fonts, spacing } from '@/theme';
 import { HomeStack } from './HomeStack';
@@ -13,11 +16,17 @@ import type { TabRoutes } from './types';
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
 const BAR_HEIGHT = 62;
+const BADGE_CAP = 99;
 const ICONS = { Home: 'home', Inbox: 'mail', Scan: 'qr-code', Settings: 'settings' } as const;
 
 export function MainTabs() {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
+  const unread = useUnreadCount();
+  const badge = {
+    tabBarBadge: unread > BADGE_CAP ? `${BADGE_CAP}+` : unread,
+    tabBarAccessibilityLabel: t('home.unread', { count: unread }),
+  };
   return (
     <Tabs.Navigator
       screenLayout={guardScreen}
@@ -47,6 +56,8 @@ export function MainTabs() {
       })}
     >
       <Tabs.Screen name="Home" component={HomeStack} />
+      <Tabs.Screen name="Inbox" component={InboxScreen} options={unread > 0 ? badge : {}} />
+      <Tabs.Screen name="Scan" component={ScanTabScreen} />
       <Tabs.Screen name="Settings" component={SettingsScreen} />
     </Tabs.Navigator>
   );

@@ -1,5 +1,5 @@
 import type { Invitation } from '@pindocket/contract';
 import { create } from 'zustand';
 
-/** An invitation that a link or a scan has brought, until Register has taken it. */
+/** An invitation that a link has brought, until Register has taken it. */
 export const useInvitationStore = create<{ invitation?: Invitation }>(() => ({}));

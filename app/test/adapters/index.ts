@@ -1,5 +1,4 @@
 import type { Adapters } from '@/device/adapters';
-import { createDetailsAdapters } from './details';
 import { createMediaAdapters } from './media';
 import { createOfflineAdapters } from './offline';
 import { createPlaceAdapters } from './place';
@@ -9,7 +8,6 @@ import { createTalkAdapters } from './talk';
 export const createAdapters = () =>
   ({
     ...createSessionAdapters(),
-    ...createDetailsAdapters(),
     ...createOfflineAdapters(),
     ...createMediaAdapters(),
     ...createPlaceAdapters(),

@@ -50,6 +50,13 @@ export function RegisterScreen() {
       {form.failure ? <Notice tone="danger" message={form.failure} /> : null}
       <View style={styles.buttons}>
         <Button label={t('register.submit')} loading={form.isSubmitting} onPress={submit} />
+        <Button
+          variant="outline"
+          icon="qr-code-outline"
+          label={t('register.scan')}
+          disabled={form.isSubmitting}
+          onPress={form.scanInvitation}
+        />
       </View>
     </Screen>
   );

@@ -1,7 +1,8 @@
-import { type Invitation, Problem } from '@pindocket/contract';
+import { type Invitation, Problem, readInvitationLink } from '@pindocket/contract';
 import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useScanner } from '@/hooks/useScanner';
 import { useSinglePress } from '@/hooks/useSinglePress';
 import { useInvitationStore } from '@/store/invitation.store';
 import { registerDevice } from '@/store/registerDevice';
@@ -10,6 +11,7 @@ import { describeError } from '@/utils/describeError';
 
 export function useRegisterForm() {
   const { t } = useTranslation();
+  const { scan } = useScanner();
   const ended = useSessionStore((state) => state.ended);
   const invitation = useInvitationStore((state) => state.invitation);
   const { control, formState, handleSubmit, reset, setError, setFocus } = useForm<Invitation>({
@@ -21,6 +23,16 @@ export function useRegisterForm() {
     reset(invitation);
     useInvitationStore.setState({ invitation: undefined });
   }, [invitation, reset]);
+
+  async function scanInvitation() {
+    const link = await scan({
+      title: t('register.scan'),
+      hint: t('register.scanHint'),
+      check: (text) => (readInvitationLink(text) ? undefined : t('register.notAnInvitation')),
+    });
+    const scanned = readInvitationLink(link ?? '');
+    if (scanned) reset(scanned);
+  }
 
   function showRefusal(error: unknown) {
     switch (error instanceof Problem && error.code) {
@@ -36,7 +48,7 @@ export function useRegisterForm() {
   return {
     control,
     setFocus,
-    fill: (values: Invitation) => reset(values),
+    scanInvitation,
     // A code works once, so the keyboard's Go key must not send it a second time.
     submit: useSinglePress(handleSubmit((typed) => registerDevice(typed).catch(showRefusal))),
     isSubmitting: formState.isSubmitting,

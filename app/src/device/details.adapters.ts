@@ -1,3 +1,0 @@
-export type DetailsAdapters = object;
-
-export const detailsAdapters: DetailsAdapters = {};

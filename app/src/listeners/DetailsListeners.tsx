@@ -1,3 +1,0 @@
-export function DetailsListeners() {
-  return null;
-}

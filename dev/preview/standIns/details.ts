@@ -1,3 +1,0 @@
-import type { DetailsAdapters } from '@/device/details.adapters';
-
-export const detailsStandIns: DetailsAdapters = {};
