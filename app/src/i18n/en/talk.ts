@@ -7,7 +7,6 @@ export const talk = {
   late: 'Arrived after closing',
   length: '{{used}} / {{limit}}',
   discardTitle: 'Discard what you typed?',
-  keepWriting: 'Keep writing',
   comments: {
     title: 'Comments',
     write: 'Write a comment',

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { Typography } from '@/components/ui/Typography';
-import { useTypingGuard } from '@/hooks/useTypingGuard';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { TOUCH_TARGET, spacing, typeScale, useTheme } from '@/theme';
 
 const COUNTED_FROM = LIMITS.commentLength * 0.9;
@@ -17,7 +17,7 @@ export function Composer({ onSend }: Props) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const [text, setText] = useState('');
-  useTypingGuard(text);
+  useDiscardGuard(text.trim() !== '', t('talk.discardTitle'));
 
   // The words leave the box only once they are stored, and any typed meanwhile stay.
   async function send() {

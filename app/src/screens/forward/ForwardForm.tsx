@@ -17,12 +17,12 @@ interface Props {
 
 export function ForwardForm({ title, recipient, forward, onChange }: Props) {
   const { t } = useTranslation();
-  const { message, setMessage, isSent, send } = forward;
+  const { message, setMessage, send } = forward;
   return (
     <Screen
       scroll
       title={title}
-      footer={<Button label={t('common.send')} loading={isSent} onPress={() => send(recipient)} />}
+      footer={<Button label={t('common.send')} onPress={() => send(recipient)} />}
     >
       <Card flush>
         <ListRow
