@@ -31,8 +31,16 @@ export const queryClient: QueryClient = new QueryClient({
   queryCache: new QueryCache({ onError: recheckSession }),
   // Whatever is on screen is read again after any write, so no list shows what was there before.
   mutationCache: new MutationCache({
-    onError: recheckSession,
+    onError: (error) => {
+      recheckSession(error);
+      if (error instanceof Problem && error.code === 'version_conflict')
+        void queryClient.invalidateQueries();
+    },
     onSuccess: (_answer, _input, _context, { meta }) =>
       meta?.changesNothing ? undefined : queryClient.invalidateQueries(),
   }),
 });
+
+/** A read that failed into an error screen would otherwise fail again on the next visit, unasked. */
+export const forgetFailedReads = (): void =>
+  queryClient.removeQueries({ type: 'inactive', predicate: ({ state }) => !!state.error });

@@ -6,6 +6,7 @@ import { Outlet, ScrollRestoration } from 'react-router';
 import { isSignedOut, sessionQuery } from '@/api/queryClient';
 import { Pending } from '@/components/ui/Pending';
 import { SessionContext } from '@/context/SessionContext';
+import { LeaveListener } from '@/listeners/LeaveListener';
 import { SignInForm } from '@/screens/signIn/SignInForm';
 import { SignInScreen } from '@/screens/signIn/SignInScreen';
 
@@ -31,6 +32,7 @@ export function SessionGate() {
       <ModalsProvider>
         <Outlet key={userId} />
         <ScrollRestoration />
+        <LeaveListener />
       </ModalsProvider>
       {isSignedOut(session.error) && (
         <Modal

@@ -19,6 +19,16 @@ html {
   opacity: 1;
 }
 
+.mantine-ActionIcon-root:disabled {
+  background: none;
+  opacity: 0.35;
+}
+
+/* A card's shadow would otherwise pass on to each panel inside it. */
+.mantine-Paper-root {
+  --paper-shadow: none;
+}
+
 .mantine-InputWrapper-label {
   margin-bottom: 0.25rem;
   font-size: 0.8125rem;
@@ -51,6 +61,10 @@ html {
 }
 
 @media print {
+  body {
+    background: none;
+  }
+
   .screen-only {
     display: none !important;
   }

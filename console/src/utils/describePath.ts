@@ -24,7 +24,7 @@ export function describePath(configuration: object, path: string): string {
   let node = configuration as Node;
   const steps = path.split('.').map((step) => {
     const list = Array.isArray(node) ? (node as Node[]) : undefined;
-    node = (node?.[step] ?? list?.find((entry) => entry?.id === step)) as Node;
+    node = node?.[step] ?? list?.find((entry) => entry?.id === step);
     if (!list) return inWords(step);
     const name = node?.name ?? node?.label ?? node?.pattern;
     if (typeof name === 'string' && name) return name;

@@ -2,6 +2,7 @@ import { Textarea } from '@mantine/core';
 import type { FieldDef, FieldValue } from '@pindocket/contract';
 import type { Bound } from '@/utils/binding';
 import { type Option, plainOptions, wordedOptions } from '@/utils/options';
+import { DayField } from './DayField';
 import { LookupField } from './LookupField';
 import { NumberField } from './NumberField';
 import { SelectField } from './SelectField';
@@ -32,7 +33,7 @@ export function FieldInput({ field, bind, known, ...props }: FieldInputProps) {
     case 'number':
       return <NumberField bind={bind as Bound<number | string | undefined>} {...props} />;
     case 'date':
-      return <TextField type="date" max="9999-12-31" bind={asText} {...props} />;
+      return <DayField bind={asText} {...props} />;
     case 'choice':
       return <SelectField options={plainOptions(field.options)} bind={asText} {...props} />;
     case 'bool':

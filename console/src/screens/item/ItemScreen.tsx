@@ -1,5 +1,5 @@
 import { Alert, Grid, Group, Stack } from '@mantine/core';
-import { routes } from '@pindocket/contract';
+import { Problem, routes } from '@pindocket/contract';
 import { useSuspenseQuery } from '@tanstack/react-query';
 import { IoLockClosedOutline } from 'react-icons/io5';
 import { useParams } from 'react-router';
@@ -22,12 +22,13 @@ import { PositionSection } from './PositionSection';
 export function ItemScreen() {
   const service = useService();
   const { id = '' } = useParams();
-  const { data: details } = useSuspenseQuery(routeQuery(routes.getItem, { params: { id } }));
+  const { data: details, error } = useSuspenseQuery(routeQuery(routes.getItem, { params: { id } }));
   const { item } = details;
   const draft = useDraft(item);
   const formatMoment = useFormatMoment();
 
-  if (item.serviceId !== service.id) return <DeadEndScreen />;
+  const isGone = error instanceof Problem && error.code === 'item_unavailable';
+  if (isGone || item.serviceId !== service.id) return <DeadEndScreen />;
   return (
     <Page
       title={item.title}

@@ -26,7 +26,7 @@ export function PeopleScreen() {
     return registered.has(id) ? (
       <StatusPill tone="success">Registered</StatusPill>
     ) : (
-      <StatusPill>No phone</StatusPill>
+      <StatusPill>Not registered</StatusPill>
     );
   }
 

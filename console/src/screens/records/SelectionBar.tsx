@@ -1,6 +1,6 @@
 import { Button, CloseButton, Text } from '@mantine/core';
 import { type DataItem, LIMITS } from '@pindocket/contract';
-import { type ReactNode, useState } from 'react';
+import { useState } from 'react';
 import { Link } from 'react-router';
 import { FootBar } from '@/components/ui/FootBar';
 import { useDeletion } from '@/hooks/useDeletion';
@@ -21,8 +21,7 @@ export function SelectionBar({ items, onDone }: Props) {
   const { user, services } = useSession();
   const { view } = useView();
   const deletion = useDeletion(onDone);
-  // A dialog keeps the rows that it was opened on, even when its own write takes them off the list.
-  const [dialog, setDialog] = useState<ReactNode>();
+  const [dialog, setDialog] = useState<'field' | 'jobs'>();
   const close = () => setDialog(undefined);
   const ids = items.map(({ id }) => id);
   const targets = services.filter(({ kind, canCreate }) => kind === 'transaction' && canCreate);
@@ -49,21 +48,12 @@ export function SelectionBar({ items, onDone }: Props) {
         Job sheets
       </Button>
       {service.grants.edit.length > 0 && (
-        <Button
-          variant="default"
-          onClick={() => setDialog(<SetFieldDialog items={items} onClose={close} />)}
-        >
+        <Button variant="default" onClick={() => setDialog('field')}>
           Set a field
         </Button>
       )}
       {targets.length > 0 && (
-        <Button
-          onClick={() =>
-            setDialog(<CreateJobsDialog ids={ids} targets={targets} onClose={close} />)
-          }
-        >
-          Create a job for each
-        </Button>
+        <Button onClick={() => setDialog('jobs')}>Create a job for each</Button>
       )}
     </>
   );
@@ -85,7 +75,8 @@ export function SelectionBar({ items, onDone }: Props) {
           )}
         </FootBar>
       )}
-      {dialog}
+      {dialog === 'field' && <SetFieldDialog items={items} onClose={close} />}
+      {dialog === 'jobs' && <CreateJobsDialog ids={ids} targets={targets} onClose={close} />}
     </>
   );
 }

@@ -4,12 +4,12 @@ import { routeQuery } from '@/api/queryClient';
 import { EntryPage } from '@/components/configuration/EntryPage';
 import { CheckField } from '@/components/form/CheckField';
 import { ConditionsEditor } from '@/components/form/ConditionsEditor';
+import { DayField } from '@/components/form/DayField';
 import { JobTemplateEditor } from '@/components/form/JobTemplateEditor';
 import { NameAndId } from '@/components/form/NameAndId';
 import { NumberField } from '@/components/form/NumberField';
 import { Row } from '@/components/form/Row';
 import { SelectField } from '@/components/form/SelectField';
-import { TextField } from '@/components/form/TextField';
 import { Section } from '@/components/ui/Section';
 import { StatusPill } from '@/components/ui/StatusPill';
 import { useConfiguration } from '@/hooks/useConfiguration';
@@ -61,7 +61,7 @@ export function ScheduleScreen() {
                   options={plainOptions(SCHEDULE_UNITS)}
                   bind={bind.at('unit')}
                 />
-                <TextField label="First day" type="date" required bind={bind.at('startsOn')} />
+                <DayField label="First day" required bind={bind.at('startsOn')} />
               </Row>
               <CheckField
                 label="Running"

@@ -33,7 +33,7 @@ const TABS: [string, ComponentType<TabProps>, (keyof ServiceDef)[]][] = [
 
 const FAULT_MARK = (
   <>
-    <IoAlertCircle color="var(--mantine-color-error)" size={16} aria-hidden />
+    <IoAlertCircle color="var(--mantine-color-red-5)" size={16} aria-hidden />
     <VisuallyHidden>needs attention</VisuallyHidden>
   </>
 );
