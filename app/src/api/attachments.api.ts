@@ -2,6 +2,7 @@ import { type Attachment, Problem, type UploadOp, pathOf, routes } from '@pindoc
 import { getAdapters } from '@/device/adapters';
 import type { MediaSource, Transfer } from '@/device/media/fileStore';
 import { UnreachableError, absoluteUrl, authHeaders, readAnswer } from './client';
+import { fetchTime } from './offline.api';
 import { reportReachability } from './reachability';
 import { whileMoving } from './whileMoving';
 
@@ -51,6 +52,8 @@ export async function downloadFile(url: string, path: string, signal: AbortSigna
   const { status } = await whileMoving({ signal }, (transfer) =>
     files.download(serverSource(url), path, transfer),
   ).catch(() => ({ status: 0 }));
+  // A download's refusal has no body to show who sent it, so an ordinary call decides.
+  if (status === 401) await fetchTime(signal);
   if (status === 404) throw new Problem('not_found');
   if (status !== 200) throw new UnreachableError();
   // The installation serves no page as a file, but a Wi-Fi sign-in answers everything with one.
