@@ -1,6 +1,7 @@
-import { routes } from '@pindocket/contract';
+import { readInvitationLink, routes } from '@pindocket/contract';
 import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
 import { apiClient } from '../support/apiClient';
+import { readQrCodes } from '../support/readQrCodes';
 import { codeIn, startTestServer } from '../support/testServer';
 
 let server, admin;
@@ -158,7 +159,13 @@ describe('invitations and devices', () => {
     const invite = (channel) =>
       admin.ok(routes.inviteUser, { params: { id: 'tech7' }, body: { channel } });
     expect(await invite('mail')).toEqual({ channel: 'mail' });
-    expect(server.mailbox[0].attachments[0].content.subarray(1, 4).toString()).toBe('PNG');
+    const [{ text, attachments }] = server.mailbox;
+    const [link] = await readQrCodes(attachments[0].content);
+    expect(readInvitationLink(link)).toEqual({
+      domainId: 'plant-a',
+      userId: 'tech7',
+      code: codeIn(text),
+    });
     expect(await invite('sms')).toEqual({ channel: 'sms' });
     expect(server.mailbox[0]).toEqual({
       to: '+447700900107',

@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { request } from '@/api/client';
 import { CommentThread } from '@/components/records/CommentThread';
 import { Section } from '@/components/ui/Section';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { newClientId } from '@/hooks/useRepeatKey';
 
 interface Props {
@@ -16,6 +17,7 @@ const commentOf = (text: string) => ({ id: newClientId(), text });
 
 export function CommentsSection({ details: { item, rights, comments } }: Props) {
   const [comment, setComment] = useState(() => commentOf(''));
+  useLeaveGuard(comment.text.trim() !== '');
   const posting = useMutation({
     mutationFn: () => request(routes.postComment, { params: { id: item.id }, body: comment }),
     onSuccess: () => setComment(commentOf('')),
