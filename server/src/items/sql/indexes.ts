@@ -9,7 +9,7 @@ import {
 } from '@pindocket/contract';
 import { type SqlBool, sql } from 'kysely';
 import type { Database } from '../../database/tables';
-import { type Sql, indexed } from './expressions';
+import { type Sql, indexed, isFoundBySearch } from './expressions';
 import { sortKey } from './sortKey';
 import { allOf, passes } from './where';
 
