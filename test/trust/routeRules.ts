@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { routes } from '@pindocket/contract';
+import { importForm } from '../support/importing';
 import { SECRET, pictureForm } from './world';
 
 // What a route does for someone who may not read the item that the request is about.
@@ -24,6 +25,7 @@ const searchJobs = () =>
 const heldJobs = ({ job, requestersJob }) =>
   inJobs({ body: { sequences: [job.sequence, requestersJob.sequence] } });
 const onPhoto = (world) => onJob(world, { attachmentId: world.photo.id });
+const importJobs = () => inJobs({ body: importForm('Summary\nNew', { key: 'summary' }) });
 const rule = (access, guard, request = () => ({}), more = {}) => ({
   access,
   guard,
@@ -192,6 +194,9 @@ export const ROUTE_RULES = {
   sendAnnouncement: rule('admin', NO_ITEM, ({ job }) => ({
     body: { to: { roleId: 'requester' }, title: 'x', body: 'y', itemId: job.id },
   })),
+  exportItems: rule('dispatch', FILTERS, searchJobs),
+  previewImport: rule('admin', NO_ITEM, importJobs),
+  importItems: rule('admin', NO_ITEM, importJobs),
   uploadPlan: rule('admin', NO_ITEM, async () => ({
     body: await pictureForm({ name: 'Basement' }),
   })),

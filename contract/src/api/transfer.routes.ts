@@ -1,3 +1,37 @@
-import { defineRoutes } from './route';
+import { z } from 'zod';
+import { importOptionsSchema, importReportSchema } from '../model/transfer';
+import { selectionQuery } from './items.routes';
+import { defineRoutes, idParams, jsonParam } from './route';
 
-export const transferRoutes = defineRoutes({});
+export * from '../model/transfer';
+
+const importParts = z.object({ options: jsonParam(importOptionsSchema).optional() });
+
+export const transferRoutes = defineRoutes({
+  previewImport: {
+    method: 'POST',
+    path: '/console/services/:id/import/preview',
+    summary: 'Tells what importing the multipart `file` with `options` (JSON) would do',
+    access: 'admin',
+    params: idParams,
+    multipart: importParts,
+    response: importReportSchema,
+  },
+  importItems: {
+    method: 'POST',
+    path: '/console/services/:id/import',
+    summary:
+      'Imports in one transaction. Answers in JSON lines: progress, then a report or a problem',
+    access: 'admin',
+    params: idParams,
+    multipart: importParts,
+  },
+  exportItems: {
+    method: 'GET',
+    path: '/console/services/:id/export',
+    summary: 'The items that match, as CSV',
+    access: 'dispatch',
+    params: idParams,
+    query: selectionQuery,
+  },
+});

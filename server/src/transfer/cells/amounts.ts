@@ -1,0 +1,26 @@
+import { type DECIMAL_MARKS, readNumber } from '@pindocket/contract';
+import { type Cell, textOf } from './text';
+
+const LONGEST_NUMBER = 60;
+const CURRENCY = /^([-−(]?)\s?(?:\p{Sc}|EUR|GBP|USD|CHF)\s*|\s*(?:\p{Sc}|EUR|GBP|USD|CHF)(\)?)$/gu;
+const ACCOUNTANTS_MINUS = /^\((.+)\)$|^(.+)-$/;
+
+/** The number that a cell holds, as money and accounts write it too, or `null`. */
+export function readAmount(cell: Cell, mark: (typeof DECIMAL_MARKS)[number]): number | null {
+  if (typeof cell === 'number') return cell;
+  if (cell.length > LONGEST_NUMBER) return null;
+  const text = textOf(cell).replace(CURRENCY, '$1$2').replace(ACCOUNTANTS_MINUS, '-$1$2');
+  return readNumber(text, mark === 'point' ? '.' : ',');
+}
+
+/** A number in a form that only one mark can read: 1.234 gains a zero. */
+export function writeAmount(amount: number): string {
+  const text = String(amount);
+  return (readNumber(text, ',') ?? amount) === amount ? text : `${text}0`;
+}
+
+/** Decimal degrees. They never reach a thousand, so either mark is the decimal one. */
+export function readDegrees(cell: Cell, limit: number): number | null {
+  const degrees = readNumber(textOf(cell).replace(',', '.').replace(/°$/, ''), '.');
+  return degrees !== null && Math.abs(degrees) <= limit ? degrees : null;
+}
