@@ -1,6 +1,6 @@
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
-import { Weekday, getCalendars } from 'expo-localization';
+import { getCalendars } from 'expo-localization';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Calendar, en, registerTranslation } from 'react-native-paper-dates';
@@ -14,6 +14,7 @@ import { deviceLocale } from '@/utils/format';
 registerTranslation(deviceLocale(), en);
 
 const SIX_WEEKS_HEIGHT = 440;
+const SUNDAY = 1;
 
 interface Props {
   title: string;
@@ -46,7 +47,7 @@ export function DaySheet({ title, day, canClear, onPick }: Props) {
         <Calendar
           mode="single"
           locale={deviceLocale()}
-          startWeekOnMonday={getCalendars()[0].firstWeekday === Weekday.MONDAY}
+          startWeekOnMonday={Number(getCalendars()[0].firstWeekday) !== SUNDAY}
           date={day ? parseISO(day) : undefined}
           onChange={({ date }) => date && onPick(lightFormat(date, 'yyyy-MM-dd'))}
         />

@@ -60,7 +60,7 @@ export async function sendDraft(draft: Draft, flushing?: FlushOptions): Promise<
       return sendDraft(restOf(draft, earlier, joinFields(editable, draft.fields)));
     }
     // The refusal may name a field that this phone has not heard of yet.
-    if (error instanceof Problem && error.fields) await refreshConfig().catch(() => undefined);
+    if (error instanceof Problem && error.fields) refreshConfig().catch(() => undefined);
     const theirs = itemIn(error, 'version_conflict');
     if (theirs) rememberItem(theirs);
     return { error, draft, theirs };
