@@ -1,6 +1,6 @@
 import { routes } from '@pindocket/contract';
 import { request } from '@/api/client';
-import { COUNTS_KEY } from '@/offline/items';
+import { COUNTS_KEY } from '@/offline/queryClient';
 import { useCachedQuery } from './useCachedQuery';
 
 export function useHomeCounts() {

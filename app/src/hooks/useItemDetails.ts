@@ -39,6 +39,8 @@ export function useItemDetails(itemId: string) {
     [config, entry, ops],
   );
   const isLoading = !details && (remote.isFetching || stored.isPending);
+  const isRefused = remote.error instanceof Problem && remote.error.code === 'item_unavailable';
+  const hasLeftThePhone = !details && !isLoading && remote.isSuccess;
 
   return {
     details,
@@ -46,7 +48,7 @@ export function useItemDetails(itemId: string) {
     hasParts: entry?.parts !== undefined,
     isLoading,
     error: isLoading ? null : remote.error,
-    isUnavailable: remote.error instanceof Problem && remote.error.code === 'item_unavailable',
+    isUnavailable: isRefused || hasLeftThePhone,
     ...useManualRefresh(remote.refetch),
   };
 }

@@ -13,18 +13,16 @@ NetInfo.configure({ reachabilityShouldRun: () => false });
 /** Any request tells the connection store how it fared. */
 const probe = () => fetchTime().catch(() => undefined);
 
+// Before any screen mounts, so that a start with no network spends no attempt.
+NetInfo.addEventListener(({ isConnected }) => {
+  const hasNetwork = isConnected !== false;
+  useConnectionStore.setState({ hasNetwork });
+  if (hasNetwork && !useConnectionStore.getState().isReachable) void probe();
+});
+
+/** On a network that leads nowhere, keeps asking until the installation answers. */
 export function ConnectionListener() {
   const isCutOff = useConnectionStore(({ hasNetwork, isReachable }) => hasNetwork && !isReachable);
-
-  useEffect(
-    () =>
-      NetInfo.addEventListener(({ isConnected }) => {
-        const hasNetwork = isConnected !== false;
-        useConnectionStore.setState({ hasNetwork });
-        if (hasNetwork && !useConnectionStore.getState().isReachable) void probe();
-      }),
-    [],
-  );
 
   useEffect(() => {
     if (!isCutOff) return;

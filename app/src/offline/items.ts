@@ -14,12 +14,12 @@ import { currentWorkspace } from '@/store/workspace.store';
 import { type Entry, entryOf } from './cache/entry';
 import type { LocalSelection } from './cache/search';
 import { type ShownDetails, overlay } from './outbox/overlay';
-import { needNetwork, queryClient } from './queryClient';
+import { COUNTS_KEY, needNetwork, queryClient } from './queryClient';
 import type { Workspace } from './workspace';
 
 export { onOwnWork, refreshHeld } from './held/readiness';
+export { COUNTS_KEY };
 
-export const COUNTS_KEY = ['counts'];
 export const detailsKey = (itemId: string) => ['details', itemId];
 
 const NO_PARTS = { comments: [], checklist: [], team: [], attachments: [] };

@@ -3,6 +3,8 @@ import { UnreachableError } from '@/api/client';
 import { isOnline, useConnectionStore } from '@/store/connection.store';
 import { onClearCache, useSessionStore } from '@/store/session.store';
 
+export const COUNTS_KEY = ['counts'];
+
 /** Requests in flight and their outcomes. What must outlive the app is in the workspace. */
 export const queryClient = new QueryClient({
   defaultOptions: {

@@ -8,11 +8,19 @@ import { createDelivery, failureOf } from './outbox/deliver';
 import { type NewOp, createQueue } from './outbox/queue';
 import { createRunner } from './outbox/runner';
 import { type TimeSources, createSteadyClock } from './outbox/steadyClock';
-import { type Owner, emptyFolder, ownerFolder, subfolder, withPriority } from './storage/folder';
+import {
+  type Owner,
+  emptyFolder,
+  ownerFolder,
+  removeFromOthers,
+  subfolder,
+  untilClosed,
+  withPriority,
+} from './storage/folder';
 import { keepTrying } from './storage/keepTrying';
 import type { KeyValueStore } from './storage/keyValueStore';
 
-export interface WorkspaceOptions {
+interface WorkspaceOptions {
   owner: Owner;
   storage: KeyValueStore;
   hasNetwork: () => boolean;
@@ -27,7 +35,9 @@ export function openWorkspace(options: WorkspaceOptions) {
   const { owner, storage, hasNetwork, time = DEVICE_TIME } = options;
   const lifetime = new AbortController();
   const closed = lifetime.signal;
-  const root = ownerFolder(storage, owner, closed);
+  const root = untilClosed(ownerFolder(storage, owner), closed);
+  // Another user's unsent work waits for their return, but their cache would only take up room.
+  removeFromOthers(storage, owner, 'cache').catch(() => undefined);
 
   const items = createItemCache(subfolder(root, 'cache', 'items'), time.uptime);
   const answers = createAnswerCache(subfolder(root, 'cache', 'answers'));
@@ -61,18 +71,21 @@ export function openWorkspace(options: WorkspaceOptions) {
     clock,
     queue,
     runner,
-    outboxLoaded: clock.loaded.then(() => keepTrying(queue.load, closed)),
+    outboxLoaded: clock.loaded
+      .then(() => keepTrying(queue.load, closed))
+      .then(runner.onNetworkJoined),
     async enqueue(op: NewOp, moment?: Moment) {
       await clock.loaded;
       const itemTitle = items.peek(op.itemId)?.item.title;
       await queue.add({ ...op, itemTitle, moment: moment ?? clock.moment() });
+      void clock.save();
     },
     recordsFolder: (name: string) => subfolder(work, 'records', name),
     clearCache: () => held.clear(() => Promise.all([items.clear(), answers.clear()])),
     close: () => lifetime.abort(),
     wipe() {
       lifetime.abort();
-      return emptyFolder(root);
+      return emptyFolder(ownerFolder(storage, owner));
     },
   };
 }

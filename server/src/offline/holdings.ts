@@ -1,4 +1,4 @@
-import { hash } from 'node:crypto';
+import { createHash } from 'node:crypto';
 import {
   type Holding,
   LIMITS,
@@ -10,18 +10,22 @@ import {
 import type { ItemQuery } from '../items/items.store';
 import { readableIn } from '../rights/access';
 import type { Actor, Work } from '../rights/actor';
+import { type Revisions, newestRevisions, without } from './revisions';
 import { shareOut } from './shareOut';
 
 type Depth = Holding['depth'];
 
-interface Listing {
+interface Listing extends Revisions {
   service: ServiceConfig;
   depth: Depth;
-  rows: [sequence: number, revision: number][];
   isCut: boolean;
 }
 
-const digestOf = (value: unknown) => hash('sha1', JSON.stringify(value), 'base64url').slice(0, 16);
+function digestOf(...parts: (string | Float64Array)[]): string {
+  const digest = createHash('sha1');
+  for (const part of parts) digest.update(part);
+  return digest.digest('base64url').slice(0, 16);
+}
 
 function markedIn(actor: Actor, service: ServiceConfig, depth: Depth): ItemQuery {
   const readable = readableIn(actor, service);
@@ -33,26 +37,33 @@ function markedIn(actor: Actor, service: ServiceConfig, depth: Depth): ItemQuery
   return { service, anyOf };
 }
 
-/** The newest marked items of each service, up to `room` in all, without those `taken` already. */
-async function listAtDepth(
-  { actor, stores }: Work,
-  depth: Depth,
-  room: number,
-  taken: ReadonlySet<number>,
-): Promise<Listing[]> {
+/** The newest marked items of each service, up to `limit` in all with those `taken` already. */
+async function listAtDepth({ actor, stores }: Work, depth: Depth, limit: number, taken: Listing[]) {
   const marked = [...actor.services.values()]
     .map((service) => ({ service, query: markedIn(actor, service, depth) }))
     .filter(({ query }) => query.anyOf.length > 0);
-  const counts = await Promise.all(marked.map(({ query }) => stores.items.count(query, room)));
-  const shares = shareOut(room, counts);
-  return Promise.all(
-    marked.map(async ({ service, query }, index) => {
-      const share = shares[index] ?? 0;
-      const newest = await stores.items.revisions(query, share + taken.size + 1);
-      const rows = newest.filter(([sequence]) => !taken.has(sequence));
-      return { service, depth, rows: rows.slice(0, share), isCut: rows.length > share };
+  const found = await Promise.all(
+    marked.map(async ({ service, query }) => {
+      const all = await newestRevisions(stores, query, limit + 1);
+      const held = taken.find((listing) => listing.service === service);
+      return { service, ...(held ? without(all, held) : all) };
     }),
   );
+  const room = taken.reduce((left, { sequences }) => left - sequences.length, limit);
+  const shares = shareOut(
+    room,
+    found.map(({ sequences }) => sequences.length),
+  );
+  const listings = found.map(({ service, sequences, revisions }, index): Listing => {
+    const share = shares[index] ?? 0;
+    const kept = {
+      sequences: sequences.subarray(0, share),
+      revisions: revisions.subarray(0, share),
+    };
+    return { service, depth, isCut: sequences.length > share, ...kept };
+  });
+  // A phone fills its bytes in this order, so a huge register cannot crowd out a small one.
+  return listings.sort((a, b) => a.sequences.length - b.sequences.length);
 }
 
 /** What decides, beside its revision, how an item is shown to this user. */
@@ -69,19 +80,15 @@ function presentationOf({ installation, services }: Actor, { service, depth }: L
 
 /** The user's own work first, then the other marked items in the room that is left. */
 export async function listHoldings(work: Work, knownTags: string[]): Promise<ListedHolding[]> {
-  const own = await listAtDepth(work, 'work', LIMITS.heldOwnItems, new Set());
-  const taken = new Set(own.flatMap(({ rows }) => rows.map(([sequence]) => sequence)));
-  const others = await listAtDepth(work, 'items', LIMITS.heldItems - taken.size, taken);
+  const own = await listAtDepth(work, 'work', LIMITS.heldOwnItems, []);
+  const others = await listAtDepth(work, 'items', LIMITS.heldItems, own);
 
   return [...own, ...others].map((listing) => {
-    const { service, depth, rows, isCut } = listing;
-    const stamp = digestOf(presentationOf(work.actor, listing));
+    const { service, depth, isCut, sequences, revisions } = listing;
+    const stamp = digestOf(JSON.stringify(presentationOf(work.actor, listing)));
     const holding = { serviceId: service.id, depth, stamp, isCut };
-    const contents = {
-      sequences: rows.map(([sequence]) => sequence),
-      revisions: rows.map(([, revision]) => revision),
-    };
-    const tag = digestOf([holding, contents]);
-    return knownTags.includes(tag) ? { ...holding, tag } : { ...holding, tag, contents };
+    const tag = digestOf(JSON.stringify(holding), sequences, revisions);
+    if (knownTags.includes(tag)) return { ...holding, tag };
+    return { ...holding, tag, contents: { sequences: [...sequences], revisions: [...revisions] } };
   });
 }

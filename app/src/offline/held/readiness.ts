@@ -2,7 +2,7 @@ import type { ItemDetails } from '@pindocket/contract';
 import { refreshConfig, useConfigStore } from '@/store/config.store';
 import { currentWorkspace } from '@/store/workspace.store';
 import { peopleQuery } from '../people';
-import { needNetwork } from '../queryClient';
+import { COUNTS_KEY, needNetwork, queryClient } from '../queryClient';
 import type { Workspace } from '../workspace';
 
 type OwnWorkListener = (work: ItemDetails[]) => void;
@@ -23,6 +23,9 @@ async function bringUpToDate({ held, items, answers, closed }: Workspace) {
     .entries(undefined, 'work')
     .flatMap(({ item, parts }) => (parts ? { ...parts, item } : []));
   for (const listener of ownWorkListeners) listener(work);
+  if (before && after.holdings.some(({ tag }, index) => tag !== before.holdings[index]?.tag)) {
+    void queryClient.invalidateQueries({ queryKey: COUNTS_KEY });
+  }
 
   const { key, schema, fetch } = peopleQuery;
   if (after.configVersion !== before?.configVersion || !(await answers.read(key, schema))) {

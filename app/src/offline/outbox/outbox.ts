@@ -44,7 +44,12 @@ export const outbox = {
     enqueue(itemId, { kind: 'upload', payload }, given),
 
   /** For work that is captured now and queued later, such as a draft's photo. */
-  captureMoment: (): Moment => currentWorkspace().clock.moment(),
+  captureMoment: (): Moment => {
+    const { clock } = currentWorkspace();
+    const moment = clock.moment();
+    void clock.save();
+    return moment;
+  },
 
   retry: (opId: string) => currentWorkspace().runner.retry(({ id }) => id === opId),
 

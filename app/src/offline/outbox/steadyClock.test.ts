@@ -23,7 +23,7 @@ async function afterWork(clockError = 0) {
       world.uptime += ms;
     },
     async restart() {
-      await clock.loaded;
+      await clock.save();
       world.uptime = 0;
       clock = createSteadyClock(folder, time);
       await clock.loaded;

@@ -1,4 +1,4 @@
-import type { Moment } from '@pindocket/contract';
+import { LIMITS, type Moment } from '@pindocket/contract';
 import { z } from 'zod';
 import type { Folder } from '../storage/folder';
 import { readCached } from '../storage/storedJson';
@@ -15,7 +15,7 @@ const clockSchema = z.object({
   correction: z.number(),
   last: z.number(),
   /** The server's time less steady time, when they were last compared. */
-  serverLead: z.number().optional(),
+  server: z.object({ lead: z.number(), roundTrip: z.number() }).optional(),
   /** Stretches since then for which only the wall clock vouches: sleeps, restarts and jumps. */
   gaps: z.array(z.object({ from: z.number(), length: z.number() })),
   /** Time that such a stretch counted and the server did not. */
@@ -67,18 +67,15 @@ export function createSteadyClock(folder: Folder, { wall, uptime }: TimeSources)
   return {
     now,
     loaded,
+    save,
 
-    /** Marks the present, for work that is being done now. */
-    moment(): Moment {
-      const moment = { shown: new Date(wall()).toISOString(), steady: now() };
-      void loaded.then(save);
-      return moment;
-    },
+    /** Marks the present, for work that is being done now. Follow it with `save`. */
+    moment: (): Moment => ({ shown: new Date(wall()).toISOString(), steady: now() }),
 
     /** Whether the age of work done at `steady` rests on the wall clock alone. */
     isInDoubt(steady: number): boolean {
       now();
-      return clock.serverLead !== undefined && clock.gaps.some(({ from }) => from >= steady);
+      return !!clock.server && clock.gaps.some(({ from }) => from >= steady);
     },
 
     async compareWithServer<Answer extends { now: string }>(ask: () => Promise<Answer>) {
@@ -86,11 +83,13 @@ export function createSteadyClock(folder: Folder, { wall, uptime }: TimeSources)
       const askedAt = now();
       const answer = await ask();
       const roundTrip = now() - askedAt;
+      // The phone slept meanwhile, so there is no telling when the server answered.
+      if (roundTrip > LIMITS.requestTimeoutMs) return answer;
       const lead = Date.parse(answer.now) - askedAt - roundTrip / 2;
-      const error = (clock.serverLead ?? lead) - lead;
-      const slack = TOLERANCE_MS + roundTrip;
+      const error = (clock.server?.lead ?? lead) - lead;
+      const slack = TOLERANCE_MS + roundTrip + (clock.server?.roundTrip ?? 0);
       if (Math.abs(error) > slack) blame(error, slack);
-      clock = { ...clock, serverLead: lead, gaps: [] };
+      clock = { ...clock, server: { lead, roundTrip }, gaps: [] };
       await save();
       return answer;
     },

@@ -32,20 +32,38 @@ export function subfolder(parent: Folder, ...path: string[]): Folder {
   };
 }
 
-/** All that one user has on this phone. Once `closed`, it takes no write that is still under way. */
-export function ownerFolder(store: KeyValueStore, owner: Owner, closed: AbortSignal): Folder {
-  const root: Folder = {
-    names: async () => [...(await store.getAllKeys())],
-    read: (key) => store.getItem(key),
-    write: (key, text) =>
-      closed.aborted
-        ? Promise.reject(new Error('The session has ended'))
-        : store.setItem(key, text),
-    // AsyncStorage refuses an empty list.
-    remove: (keys) => (keys.length > 0 ? store.multiRemove(keys) : Promise.resolve()),
-  };
-  return subfolder(root, 'offline', FORMAT, owner.domainId, owner.userId);
+const allOwners = (store: KeyValueStore): Folder =>
+  subfolder(
+    {
+      names: async () => [...(await store.getAllKeys())],
+      read: (key) => store.getItem(key),
+      write: (key, text) => store.setItem(key, text),
+      // AsyncStorage refuses an empty list.
+      remove: (keys) => (keys.length > 0 ? store.multiRemove(keys) : Promise.resolve()),
+    },
+    'offline',
+    FORMAT,
+  );
+
+/** All that one user has on this phone. */
+export const ownerFolder = (store: KeyValueStore, { domainId, userId }: Owner): Folder =>
+  subfolder(allOwners(store), domainId, userId);
+
+/** Removes one subfolder from every owner but this one. */
+export async function removeFromOthers(store: KeyValueStore, owner: Owner, part: string) {
+  const folder = allOwners(store);
+  const own = prefixOf(owner.domainId, owner.userId);
+  const names = await folder.names();
+  await folder.remove(names.filter((name) => !name.startsWith(own) && name.split('/')[2] === part));
 }
+
+/** What was still under way when a session ended changes nothing afterwards. */
+export const untilClosed = (folder: Folder, closed: AbortSignal): Folder => ({
+  ...folder,
+  write: (name, text) =>
+    closed.aborted ? Promise.reject(new Error('The session has ended')) : folder.write(name, text),
+  remove: (names) => (closed.aborted ? Promise.resolve() : folder.remove(names)),
+});
 
 export const emptyFolder = async (folder: Folder): Promise<void> =>
   folder.remove(await folder.names());

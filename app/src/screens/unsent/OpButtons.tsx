@@ -2,10 +2,11 @@ import type { OutboxOp } from '@pindocket/contract';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
 import { useConfirm } from '@/hooks/useConfirm';
 import { useOutbox } from '@/hooks/useOutbox';
 import { useShareUnsent } from '@/hooks/useShareUnsent';
-import { spacing } from '@/theme';
+import { TOUCH_TARGET, spacing } from '@/theme';
 import { showError } from '@/utils/toast';
 
 interface Props {
@@ -34,20 +35,29 @@ export function OpButtons({ id, text, op }: Props) {
 
   return (
     <View style={styles.buttons}>
-      <Button variant="text" label={t('common.discard')} onPress={discard} />
+      <IconButton
+        icon="trash-outline"
+        size={22}
+        color="dangerText"
+        label={t('common.discard')}
+        onPress={discard}
+        style={styles.discard}
+      />
       <Button variant="text" label={t('offline.unsent.share')} onPress={() => share(text, op)} />
       {op?.failure && op.state !== 'sending' && (
-        <Button variant="text" label={t('offline.unsent.retry')} onPress={() => outbox.retry(id)} />
+        <Button
+          variant="outline"
+          style={styles.retry}
+          label={t('offline.unsent.retry')}
+          onPress={() => outbox.retry(id)}
+        />
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  buttons: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'flex-end',
-    marginEnd: -spacing.sm,
-  },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, marginStart: -spacing.md },
+  discard: { marginEnd: 'auto' },
+  retry: { minHeight: TOUCH_TARGET },
 });

@@ -74,7 +74,7 @@ export const OpCard = memo(function OpCard({ op }: Props) {
 });
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.sm, paddingBottom: spacing.xs, marginBottom: spacing.md },
+  card: { gap: spacing.sm, paddingBottom: spacing.sm, marginBottom: spacing.md },
   head: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.sm },
   subject: { minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   words: { flex: 1 },

@@ -24,5 +24,5 @@ export function UnreadableCard({ record }: Props) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.sm, paddingBottom: spacing.xs, marginBottom: spacing.md },
+  card: { gap: spacing.sm, paddingBottom: spacing.sm, marginBottom: spacing.md },
 });

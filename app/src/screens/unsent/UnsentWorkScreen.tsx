@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { DraftsSection } from '@/components/drafts/DraftsSection';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Loading } from '@/components/ui/Loading';
@@ -28,6 +29,7 @@ export function UnsentWorkScreen() {
       {!isOnline && (
         <Notice tone="warning" icon="cloud-offline-outline" message={t('offline.unsent.offline')} />
       )}
+      <DraftsSection />
       {changes > 0 && (
         <Typography role="heading" variant="heading">
           {t('offline.unsent.changes', { count: changes })}
