@@ -1,6 +1,7 @@
 import { routes } from '@pindocket/contract';
 import { type Locator, type Page, expect } from '@playwright/test';
 import type { Site } from '../support/browser/demoSite';
+import { DetailsPage } from './DetailsPage';
 
 type Spot = [across: number, down: number];
 
@@ -27,8 +28,7 @@ export class AttachmentsPage {
   tiles = (title: string, state = 'Done') => this.button(new RegExp(`^${title}, .*, ${state}$`));
 
   async open(workOrderId: string) {
-    await this.button(/^Work orders/).tap();
-    await this.page.getByTestId(`item-${workOrderId}`).tap();
+    await new DetailsPage(this.page).open('Work orders', workOrderId);
     await this.button(/^Attachments/).tap();
   }
 
