@@ -17,7 +17,8 @@ interface Props {
   children: ReactNode;
 }
 
-function strokeGesture(
+/** Written apart from the gesture, where each handler would become a worklet with its own `mark`. */
+function followFinger(
   brush: Brush,
   scale: number,
   onChange: (mark?: Mark) => void,
@@ -25,21 +26,16 @@ function strokeGesture(
 ) {
   let mark: Mark | undefined;
   const inPicture = ({ x, y }: Point) => ({ x: x / scale, y: y / scale });
-  const extend = (touch: Point) => {
-    if (mark) onChange((mark = { ...mark, points: [...mark.points, inPicture(touch)] }));
-  };
-  return Gesture.Pan()
-    .withTestId('stroke')
-    .runOnJS(true)
-    .minDistance(0)
-    .maxPointers(1)
-    .onBegin((touch) => onChange((mark = { ...brush, points: [inPicture(touch)] })))
-    .onStart(extend)
-    .onUpdate(extend)
-    .onFinalize(() => {
+  return {
+    down: (touch: Point) => onChange((mark = { ...brush, points: [inPicture(touch)] })),
+    move: (touch: Point) => {
+      if (mark) onChange((mark = { ...mark, points: [...mark.points, inPicture(touch)] }));
+    },
+    lift: () => {
       if (mark && isVisible(mark)) onFinish(mark);
       onChange((mark = undefined));
-    });
+    },
+  };
 }
 
 export function DrawingSurface({ size, brush, marks, onMark, label, children }: Props) {
@@ -47,10 +43,18 @@ export function DrawingSurface({ size, brush, marks, onMark, label, children }: 
   const [underFinger, setUnderFinger] = useState<Mark>();
   const scale = Math.min(room.width / size.width, room.height / size.height);
   const shown = { width: size.width * scale, height: size.height * scale };
-  const gesture = useMemo(
-    () => strokeGesture(brush, scale, setUnderFinger, onMark),
-    [brush, scale, onMark],
-  );
+  const gesture = useMemo(() => {
+    const finger = followFinger(brush, scale, setUnderFinger, onMark);
+    return Gesture.Pan()
+      .withTestId('stroke')
+      .runOnJS(true)
+      .minDistance(0)
+      .maxPointers(1)
+      .onBegin(finger.down)
+      .onStart(finger.move)
+      .onUpdate(finger.move)
+      .onFinalize(finger.lift);
+  }, [brush, scale, onMark]);
 
   return (
     <View style={styles.room} onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}>
