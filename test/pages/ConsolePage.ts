@@ -43,6 +43,7 @@ export class ConsolePage {
   /** Opens a page of the side menu. */
   async go(name: string) {
     await this.page.getByRole('navigation').getByRole('link', { name, exact: true }).click();
+    await expect(this.title).toHaveText(name);
   }
 
   async fill(values: Record<string, string>) {

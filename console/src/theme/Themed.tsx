@@ -19,7 +19,7 @@ export function Themed({ children }: Props) {
       forceColorScheme={isOnPaper ? 'light' : undefined}
       getStyleNonce={() => styleNonce}
     >
-      <Notifications position="top-center" className="screen-only" />
+      <Notifications position="top-center" />
       {children}
     </MantineProvider>
   );

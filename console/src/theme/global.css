@@ -65,6 +65,8 @@ html {
     background: none;
   }
 
+  /* Even an empty portal would add a blank page after the last sheet. */
+  [data-portal],
   .screen-only {
     display: none !important;
   }

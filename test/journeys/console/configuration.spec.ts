@@ -51,13 +51,17 @@ test('a field and a preset added to a service reach phones, and a harmful change
   const before = await stored(site);
   await desk.openTab('Fields');
   await desk.press('Remove field Next visit');
+  await desk.press('Save');
+  await expect(desk.text('Work orders › Presets › Revisit › Sort')).toBeVisible();
+  await desk.openTab('Presets needs attention');
+  await expect(desk.input('Sort by')).toHaveAccessibleDescription('There is no field "next-visit"');
+
+  await desk.press('Discard');
+  await desk.openTab('Fields');
   await desk.press(/^Trade/);
   await desk.choose('Type', 'Number');
   await desk.press('Save');
   await expect(desk.entry('field Trade').root).toContainText('its type cannot change');
-  await expect(desk.text('Work orders › Presets › Revisit › Sort')).toBeVisible();
-  await desk.openTab('Presets needs attention');
-  await expect(desk.input('Sort by')).toHaveAccessibleDescription('There is no field "next-visit"');
   expect(await stored(site)).toEqual(before);
 });
 

@@ -55,7 +55,7 @@ test('a new person gets a limited role and an invitation, and is then cut off', 
   await desk.follow('New role');
   await desk.fill({ Name: 'Contractor' });
   const rights = desk.section('Work orders');
-  await rights.text('Has access').click();
+  await rights.root.getByRole('switch', { name: 'Has access' }).check();
   await rights.press('Limit “Read”');
   await rights.choose('Value', 'On hold');
   await desk.submit();
