@@ -1,4 +1,5 @@
 import { LIMITS } from '@pindocket/contract';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   type StyleProp,
@@ -25,9 +26,14 @@ interface Props extends Omit<TextInputProps, 'style'> {
 export function SearchField({ label, action, style, ...input }: Props) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
   return (
     <View
-      style={[styles.box, { backgroundColor: colors.readOnly, borderColor: colors.border }, style]}
+      style={[
+        styles.box,
+        { backgroundColor: colors.readOnly, borderColor: isFocused ? colors.tint : colors.border },
+        style,
+      ]}
     >
       <TextInput
         role="searchbox"
@@ -39,6 +45,8 @@ export function SearchField({ label, action, style, ...input }: Props) {
         enterKeyHint="search"
         maxLength={LIMITS.searchLength}
         maxFontSizeMultiplier={1.5}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
         {...input}
         style={[styles.input, { color: colors.text }]}
       />
@@ -68,7 +76,9 @@ const styles = StyleSheet.create({
     minHeight: TOUCH_TARGET,
     paddingStart: 40,
     paddingVertical: 0,
-    borderRadius: radius.field,
+    // The box shows the focus, around its buttons too.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
     fontFamily: fonts.regular,
     fontSize: typeScale.body.fontSize,
   },

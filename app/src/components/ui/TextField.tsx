@@ -8,7 +8,7 @@ import {
 } from 'react-native';
 import { TextInput, type TextInputProps } from 'react-native-paper';
 import { FIELD_HEIGHT, radius, typeScale } from '@/theme';
-import { type FieldAction, FieldActions, FieldNote, LABEL_ROOM, roomFor } from './fieldParts';
+import { type FieldAction, FieldActions, FieldNote, roomFor } from './fieldParts';
 
 interface Props extends Omit<TextInputProps, 'error' | 'label' | 'style' | 'ref'> {
   label: string;
@@ -21,7 +21,7 @@ interface Props extends Omit<TextInputProps, 'error' | 'label' | 'style' | 'ref'
 
 export function TextField({ label, error, hint, actions = [], style, ref, ...input }: Props) {
   return (
-    <View style={[styles.field, style]}>
+    <View style={style}>
       <TextInput
         mode="outlined"
         label={label}
@@ -40,7 +40,6 @@ export function TextField({ label, error, hint, actions = [], style, ref, ...inp
 }
 
 const styles = StyleSheet.create({
-  field: { paddingTop: LABEL_ROOM },
   input: { fontSize: typeScale.body.fontSize },
   line: { height: FIELD_HEIGHT },
   lines: { minHeight: 96, maxHeight: 180 },

@@ -3,8 +3,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { TOUCH_TARGET, radius, spacing, useTheme } from '@/theme';
 import type { ToastOptions } from '@/utils/toast';
-import { Button } from './Button';
 import { Icon } from './Icon';
+import { Touchable } from './Touchable';
 import { Typography } from './Typography';
 
 const ICONS = {
@@ -22,7 +22,7 @@ function ToastCard({
   hide,
   props: { tone = 'success', action },
 }: ToastConfigParams<ToastOptions>) {
-  const { colors, tones, shadows } = useTheme();
+  const { colors, shadows } = useTheme();
   if (!isVisible) return null;
   return (
     <View
@@ -30,25 +30,27 @@ function ToastCard({
       style={[
         styles.card,
         {
-          backgroundColor: colors.surface,
-          borderColor: colors.chipBorder,
+          backgroundColor: tone === 'danger' ? colors.dangerStrong : colors.primary,
           boxShadow: shadows.raised,
         },
       ]}
     >
-      <Icon name={ICONS[tone]} tint={tones[tone].text} />
-      <Typography variant="label" style={styles.message}>
+      <Icon name={ICONS[tone]} color="onPrimary" />
+      <Typography variant="label" color="onPrimary" style={styles.message}>
         {text1}
       </Typography>
       {action && (
-        <Button
-          variant="text"
-          label={action.label}
+        <Touchable
+          style={styles.action}
           onPress={() => {
             hide();
             action.onPress();
           }}
-        />
+        >
+          <Typography variant="strong" color="onBrandAccent">
+            {action.label}
+          </Typography>
+        </Touchable>
       )}
     </View>
   );
@@ -71,8 +73,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.md,
-    borderWidth: 1,
     borderRadius: radius.button,
   },
+  action: { minHeight: TOUCH_TARGET, justifyContent: 'center', paddingHorizontal: spacing.sm },
   message: { flexShrink: 1, paddingVertical: spacing.sm, paddingEnd: spacing.xs },
 });

@@ -24,7 +24,7 @@ export function FilterChips({ service, filters }: Props) {
     const applied = await sheet.open<ListFilters['custom']>((close) => (
       <CustomFilterSheet service={service} current={custom} onApply={close} />
     ));
-    if (applied !== undefined) filters.setCustom(applied);
+    if (applied !== undefined) filters.chooseCustom(applied);
   }
 
   // A list that is narrowed by a chip out of sight would look as if items were missing.
@@ -54,7 +54,7 @@ export function FilterChips({ service, filters }: Props) {
           label={filter.name}
           selected={filter === preset}
           onLayout={(event) => reveal(filter === preset, event)}
-          onPress={() => filters.setPresetId(filter === preset ? undefined : filter.id)}
+          onPress={() => filters.choosePreset(filter === preset ? undefined : filter.id)}
         />
       ))}
       {filters.saved.map((filter) => (
@@ -64,7 +64,7 @@ export function FilterChips({ service, filters }: Props) {
           label={filter.name}
           selected={filter === activeSaved}
           onLayout={(event) => reveal(filter === activeSaved, event)}
-          onPress={() => filters.setCustom(filter === activeSaved ? null : filter)}
+          onPress={() => filters.chooseCustom(filter === activeSaved ? null : filter)}
         />
       ))}
     </ScrollView>

@@ -4,7 +4,10 @@ import type { ServiceListParams } from '@/navigation/types';
 import { type SavedFilter, useSavedFilters } from '@/store/savedFilters.store';
 import type { CustomFilter } from '@/utils/filterRows';
 
-/** What narrows a list. The search, a page link, one preset and one custom filter all apply together. */
+/**
+ * What narrows a list. The search, a page link and a custom filter add to the chosen preset. A saved
+ * filter takes the preset's place, so that its chip always gives the same items.
+ */
 export function useListFilters(
   service: ServiceConfig,
   { presetId: initialPresetId, link }: ServiceListParams,
@@ -14,6 +17,7 @@ export function useListFilters(
   const [custom, setCustom] = useState<CustomFilter | SavedFilter | null>(null);
   const { filters: saved } = useSavedFilters(service.id);
   const preset = service.presetFilters.find(({ id }) => id === presetId);
+  const savedId = custom && 'id' in custom ? custom.id : undefined;
   // The typed letter is drawn first, and the rows follow.
   const searched = useDeferredValue(search).trim();
 
@@ -21,11 +25,17 @@ export function useListFilters(
     search,
     setSearch,
     preset,
-    setPresetId,
+    choosePreset: (id: string | undefined) => {
+      setPresetId(id);
+      if (savedId) setCustom(null);
+    },
     custom,
-    setCustom,
+    chooseCustom: (filter: typeof custom) => {
+      setCustom(filter);
+      if (filter && 'id' in filter) setPresetId(undefined);
+    },
     saved,
-    activeSaved: saved.find(({ id }) => custom && 'id' in custom && custom.id === id),
+    activeSaved: saved.find(({ id }) => id === savedId),
     selection: {
       search: searched,
       conditions: [link, preset, custom].flatMap((filter) => filter?.conditions ?? []),

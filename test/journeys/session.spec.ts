@@ -1,0 +1,96 @@
+import { invitationLink, routes } from '@pindocket/contract';
+import type { Page } from '@playwright/test';
+import { HomePage } from '../pages/HomePage';
+import { RegisterPage } from '../pages/RegisterPage';
+import { SettingsPage } from '../pages/SettingsPage';
+import { apiClient } from '../support/apiClient';
+import { appAddress, expect, httpStatus, test } from '../support/journey';
+
+/** Calls the server with the very session that the phone holds. */
+async function sessionOf(page: Page, origin: string) {
+  const asked = page.waitForRequest('**/api/config');
+  await new HomePage(page).refresh();
+  return apiClient(origin, { authorization: await (await asked).headerValue('authorization') });
+}
+
+test('an invitation link fills in Register, and the session outlives a restart', async ({
+  site,
+  openPhone,
+}) => {
+  const page = await openPhone();
+  const form = new RegisterPage(page);
+  const code = await site.invite('requester');
+  await form.register('elsewhere', 'requester', code);
+  await expect(form.error).toHaveText('Installation not found');
+
+  await page.goto(
+    invitationLink({ domainId: 'harbour', userId: 'requester', code }, appAddress(site.origin)),
+  );
+  await expect(form.field('Registration code')).toHaveValue(code);
+  await form.submit();
+  const { tiles } = new HomePage(page);
+  await expect(tiles).toHaveText([/Assets/, /Locations/, /Requests/]);
+
+  await page.reload();
+  await expect(tiles).toHaveCount(3);
+});
+
+test('a newcomer scans their invitation, and is told whom to ask for services', async ({
+  site,
+  openPhone,
+  camera,
+}) => {
+  const page = await openPhone();
+  const form = new RegisterPage(page);
+  await camera.show(
+    invitationLink({
+      domainId: 'harbour',
+      userId: 'newcomer',
+      code: await site.invite('newcomer'),
+    }),
+  );
+  await page.getByRole('button', { name: 'Scan invitation' }).click();
+  await expect(form.field('User ID')).toHaveValue('newcomer');
+  await form.submit();
+  await expect(page.getByText('Ask your administrator to assign services')).toBeVisible();
+});
+
+test('a revoked session returns to Register, and a new code is all that it takes', async ({
+  site,
+  openPhone,
+  allowErrors,
+}) => {
+  allowErrors(httpStatus(401));
+  const page = await openPhone('tech');
+  await (await sessionOf(page, site.origin)).ok(routes.endSession);
+  await page.goto(appAddress(site.origin));
+
+  const form = new RegisterPage(page);
+  await expect(page.getByText('Your session has ended')).toBeVisible();
+  await expect(page.getByRole('tab')).toHaveCount(0);
+  await form.field('Registration code').fill(await site.invite('tech'));
+  await form.submit();
+  await expect(new HomePage(page).tiles).toHaveCount(6);
+});
+
+test('unregistering revokes the session, and a restart does not bring it back', async ({
+  site,
+  openPhone,
+  allowErrors,
+}) => {
+  // Requests that were under way are refused once the session is gone.
+  allowErrors(httpStatus(401));
+  const page = await openPhone('tech');
+  const session = await sessionOf(page, site.origin);
+  const settings = new SettingsPage(page);
+  await settings.open();
+  await expect(page.getByText('harbour', { exact: true })).toBeVisible();
+  await settings.clearCache();
+  await settings.unregister();
+
+  const { heading } = new RegisterPage(page);
+  await expect(heading).toBeVisible();
+  await expect.poll(async () => (await session.send(routes.getConfig)).status).toBe(401);
+  await page.reload();
+  await expect(heading).toBeVisible();
+});
