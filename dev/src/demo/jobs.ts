@@ -105,15 +105,21 @@ export function inspections(idOf: IdOf, today: string): NewItem[] {
   ];
 }
 
-const REQUESTS: [summary: string, room: string, status: string][] = [
-  ['Blind is stuck halfway', 'Seminar room 1', 'Completed'],
-  ['Light flickers over the desks', 'Open office', 'In progress'],
-  ['Tap drips', 'Wet laboratory', 'Open'],
-  ['Door handle is loose', 'Design studio', 'Open'],
-];
+const REQUESTS: Record<string, [summary: string, room: string, status: string][]> = {
+  duty: [
+    ['Ceiling tile is stained', 'Archive', 'Open'],
+    ['Hand dryer is dead', 'Ground washrooms', 'In progress'],
+  ],
+  requester: [
+    ['Blind is stuck halfway', 'Seminar room 1', 'Completed'],
+    ['Light flickers over the desks', 'Open office', 'In progress'],
+    ['Tap drips', 'Wet laboratory', 'Open'],
+    ['Door handle is loose', 'Design studio', 'Open'],
+  ],
+};
 
-export const requests = (idOf: IdOf): NewItem[] =>
-  REQUESTS.map(([summary, room, status]) => ({
+export const requests = (idOf: IdOf, reporter: string): NewItem[] =>
+  (REQUESTS[reporter] ?? []).map(([summary, room, status]) => ({
     status,
     values: {
       summary,

@@ -51,7 +51,9 @@ async function populate(stage: Stage): Promise<void> {
   };
   tagged.push(...(await addItems(stage, 'assets', assets(idOf))));
   await addItems(stage, 'parts', parts());
-  await addItems(stage, 'requests', requests(idOf), 'requester');
+  for (const reporter of ['duty', 'requester']) {
+    await addItems(stage, 'requests', requests(idOf, reporter), reporter);
+  }
   await addItems(stage, 'inspections', inspections(idOf, today));
   await playMorning(stage, await addItems(stage, 'work-orders', workOrders(idOf, today)));
 }

@@ -11,10 +11,9 @@ import { loadInstallation } from '../configuration/installation';
 import { systemActor } from '../rights/actor';
 import { shown } from '../transfer/cells/text';
 import { importFile, previewImport } from '../transfer/importFile';
-import { BATCH_ROWS } from '../transfer/tables/table';
 import { findFile } from './run';
 
-const ROWS_A_LOGGED_LINE = 5000;
+const ROWS_A_LOGGED_LINE = 2000;
 
 export function collectMapping(pair: string, map: ImportOptions['map']): ImportOptions['map'] {
   const split = pair.lastIndexOf('=');
@@ -22,10 +21,18 @@ export function collectMapping(pair: string, map: ImportOptions['map']): ImportO
   return { ...map, [pair.slice(0, split).trim()]: pair.slice(split + 1).trim() || null };
 }
 
-function showProgress({ done, total }: ImportProgress): void {
-  const text = `${done} of ${total} rows`;
-  if (process.stderr.isTTY) process.stderr.write(`\r${text}${done === total ? '\n' : ''}`);
-  else if (done === total || done % ROWS_A_LOGGED_LINE < BATCH_ROWS) console.error(text);
+/** A terminal gets one line that counts up, and a log a new line now and then. */
+function progressPrinter() {
+  let logged = 0;
+  return ({ done, total }: ImportProgress): void => {
+    const text = `${done} of ${total} rows`;
+    if (process.stderr.isTTY) {
+      process.stderr.write(`\r${text}${done === total ? '\n' : ''}`);
+    } else if (done === total || done - logged >= ROWS_A_LOGGED_LINE) {
+      console.error(text);
+      logged = done;
+    }
+  };
 }
 
 function showColumns({ encoding, sheet, headerLine, columns, key }: ImportReport): void {
@@ -74,7 +81,7 @@ export async function importRows(
     options,
     path: findFile(file),
     fileName: basename(file),
-    onProgress: showProgress,
+    onProgress: progressPrinter(),
   };
   const report = dryRun
     ? await previewImport({ stores, actor }, request)

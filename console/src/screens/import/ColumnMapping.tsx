@@ -35,7 +35,6 @@ export function ColumnMapping({ report, options, onChange }: Props) {
       description={factLine(
         'Choose the field that each one fills',
         `${counted(columns.length, 'column')} on line ${report.headerLine}`,
-        report.encoding,
       )}
       action={
         sheets.length > 1 && (

@@ -3,13 +3,17 @@ import { type Cell, textOf } from './text';
 
 const LONGEST_NUMBER = 60;
 const CURRENCY = /^([-−(]?)\s?(?:\p{Sc}|EUR|GBP|USD|CHF)\s*|\s*(?:\p{Sc}|EUR|GBP|USD|CHF)(\)?)$/gu;
+const FULL_WIDTH = /[\uff01-\uff5e]/g;
 const ACCOUNTANTS_MINUS = /^\((.+)\)$|^(.+)-$/;
 
 /** The number that a cell holds, as money and accounts write it too, or `null`. */
 export function readAmount(cell: Cell, mark: (typeof DECIMAL_MARKS)[number]): number | null {
   if (typeof cell === 'number') return cell;
   if (cell.length > LONGEST_NUMBER) return null;
-  const text = textOf(cell).replace(CURRENCY, '$1$2').replace(ACCOUNTANTS_MINUS, '-$1$2');
+  const text = textOf(cell)
+    .replace(FULL_WIDTH, (wide) => wide.normalize('NFKC'))
+    .replace(CURRENCY, '$1$2')
+    .replace(ACCOUNTANTS_MINUS, '-$1$2');
   return readNumber(text, mark === 'point' ? '.' : ',');
 }
 
@@ -21,6 +25,6 @@ export function writeAmount(amount: number): string {
 
 /** Decimal degrees. They never reach a thousand, so either mark is the decimal one. */
 export function readDegrees(cell: Cell, limit: number): number | null {
-  const degrees = readNumber(textOf(cell).replace(',', '.').replace(/°$/, ''), '.');
+  const degrees = readAmount(textOf(cell).replace(',', '.').replace(/°$/, ''), 'point');
   return degrees !== null && Math.abs(degrees) <= limit ? degrees : null;
 }

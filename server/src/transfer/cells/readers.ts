@@ -38,8 +38,9 @@ const textReader =
 
 function choiceReader(field: FieldDef): Reader {
   const { options = [] } = field;
-  const byKey = new Map(options.map((option) => [nameKey(option), option]));
-  const choose = (text: string) => (options.includes(text) ? text : byKey.get(nameKey(text)));
+  const keyOf = (text: string) => nameKey(text).replace(/\.$/, '');
+  const byKey = new Map(options.map((option) => [keyOf(option), option]));
+  const choose = (text: string) => (options.includes(text) ? text : byKey.get(keyOf(text)));
   return orFault((cell) => choose(textOf(cell)), describeValueFault(field, 'not_option'));
 }
 

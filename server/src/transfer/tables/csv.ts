@@ -3,24 +3,33 @@ import { detect } from 'chardet';
 import iconv from 'iconv-lite';
 import Papa from 'papaparse';
 import { withPlainLineEnds } from '../cells/text';
-import type { Row, Table } from './table';
+import { BATCH_ROWS, type Row, type Table } from './table';
 
 const DELIMITERS = [',', ';', '\t', '|'];
-const SAMPLE_REACH = 16 * 1024;
+const TOP_LENGTH = 64 * 1024;
+const SAMPLE_REACH = 4096;
 
-/** Detection is slow and ASCII tells it nothing, so it gets the part around the first other byte. */
+/**
+ * chardet is slow and learns nothing from ASCII, so it gets the part around the first other byte.
+ * It is sure of UTF-8 only from the fourth accent on, so it gets that part four times.
+ */
 function sampleOf(bytes: Buffer): Buffer {
   const first = bytes.toString('latin1').search(/[\x80-\xff]/);
-  return bytes.subarray(Math.max(first - SAMPLE_REACH, 0), first + SAMPLE_REACH);
+  const lineEnd = bytes.indexOf('\n', first + SAMPLE_REACH) + 1 || bytes.length;
+  const part = bytes.subarray(
+    Math.max(first - SAMPLE_REACH, 0),
+    Math.min(lineEnd, first + 4 * SAMPLE_REACH),
+  );
+  return Buffer.concat([part, part, part, part]);
 }
 
-function* parse(text: string, delimiter: string, size: number): Generator<Row[]> {
+function* parse(text: string, delimiter: string): Generator<Row[]> {
   let nextLine = 1;
   for (let rest = text; rest !== '';) {
     const { data, errors, meta } = Papa.parse<string[]>(rest, {
       delimiter,
       newline: '\n',
-      preview: size,
+      preview: BATCH_ROWS,
       fastMode: false,
     });
     yield data.map((cells, index) => {
@@ -40,8 +49,9 @@ export function csvTables(bytes: Buffer, encoding = String(detect(sampleOf(bytes
     });
   }
   const text = withPlainLineEnds(iconv.decode(bytes, encoding));
-  return DELIMITERS.map((delimiter) => ({
-    source: { encoding },
-    batches: (size) => parse(text, delimiter, size),
-  }));
+  return DELIMITERS.map((delimiter) => {
+    // At the wrong delimiter a quoted cell runs on to the end of the text, so it is tried on a part.
+    const [top = []] = parse(text.slice(0, TOP_LENGTH), delimiter);
+    return { source: { encoding }, top, batches: () => parse(text, delimiter) };
+  });
 }

@@ -3,7 +3,7 @@ import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { type ImportOptions, LIMITS, Problem } from '@pindocket/contract';
 import { fileTypeFromBuffer } from 'file-type';
 import { csvTables } from './csv';
-import { BATCH_ROWS, type Row, type Table, filledCells } from './table';
+import { type Row, type Table, filledCells } from './table';
 import { workbookTables } from './workbook';
 
 const HEADER_WITHIN_ROWS = 50;
@@ -35,8 +35,7 @@ async function tablesIn(path: string, { sheet, encoding }: ImportOptions): Promi
  * a full row has passed, one cell that happens to say "Status" does not make another the header.
  */
 function findHeader(table: Table, isFieldName: (name: string) => boolean) {
-  const [top = []] = table.batches(HEADER_WITHIN_ROWS);
-  const rows = top.flatMap((row) => {
+  const rows = table.top.slice(0, HEADER_WITHIN_ROWS).flatMap((row) => {
     const names = filledCells(row).map(String);
     return names.length > 0
       ? { row, width: names.length, known: names.filter(isFieldName).length }
@@ -47,7 +46,7 @@ function findHeader(table: Table, isFieldName: (name: string) => boolean) {
   const [best] = rows
     .filter(({ known, width }, index) => index <= firstFull || known * 2 > width)
     .sort((a, b) => b.known - a.known || b.width - a.width);
-  return best ? { table, top, ...best, usualWidth: widths[(widths.length - 1) >> 1] ?? 0 } : [];
+  return best ? { table, ...best, usualWidth: widths[(widths.length - 1) >> 1] ?? 0 } : [];
 }
 
 async function* bodyOf(table: Table, header: Row): AsyncGenerator<Row[]> {
@@ -55,7 +54,7 @@ async function* bodyOf(table: Table, header: Row): AsyncGenerator<Row[]> {
     row.line > header.line &&
     row.cells.some((cell) => cell !== '') &&
     header.cells.some((name, index) => name !== row.cells[index]);
-  for (const batch of table.batches(BATCH_ROWS)) {
+  for (const batch of table.batches()) {
     const broken = batch.find((row) => row.hasBrokenQuote);
     if (broken) {
       throw new Problem('invalid_file', {
@@ -78,11 +77,11 @@ export async function openTable(
     .flatMap((table) => findHeader(table, isFieldName))
     .sort((a, b) => b.known - a.known || b.usualWidth - a.usualWidth);
   if (!best) throw new Problem('invalid_file', { message: 'The file is empty' });
-  const { table, top, row: header } = best;
+  const { table, row: header } = best;
   return {
     source: table.source,
     header,
-    firstRows: top.filter(({ line }) => line > header.line),
+    firstRows: table.top.filter(({ line }) => line > header.line),
     body: () => bodyOf(table, header),
   };
 }

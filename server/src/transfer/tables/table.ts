@@ -16,7 +16,9 @@ export interface Row {
 /** One way to see a file as rows: a sheet of a workbook, or a text split at one delimiter. */
 export interface Table {
   source: Pick<ImportReport, 'encoding' | 'sheet' | 'sheets'>;
-  batches(size: number): Generator<Row[]>;
+  /** The first rows, among which the header is. */
+  top: Row[];
+  batches(): Generator<Row[]>;
 }
 
 export const filledCells = ({ cells }: Row): Cell[] => cells.filter((cell) => cell !== '');

@@ -1,22 +1,42 @@
+import { once } from 'node:events';
+import { Worker } from 'node:worker_threads';
 import { Problem } from '@pindocket/contract';
-import readWorkbook, { type CellValue } from 'read-excel-file/node';
 import type { Cell } from '../cells/text';
-import type { Table } from './table';
+import { BATCH_ROWS, type Row, type Table } from './table';
 
-/** A spreadsheet shows 15 digits. What it stores beyond them is noise from binary fractions. */
-const SHOWN_DIGITS = 15;
+const MOST_HEAP_MB = 512;
 
-function cellOf(value: CellValue | null): Cell {
-  if (value instanceof Date)
-    return (value.toJSON() as string | null)?.slice(0, 10) ?? String(value);
-  if (typeof value !== 'number') return String(value ?? '').trim();
-  return Number.isInteger(value) ? value : Number(value.toPrecision(SHOWN_DIGITS));
+interface PackedSheet {
+  sheet: string;
+  batches: string[];
+}
+
+/** Unpacking a large workbook takes seconds, which on this thread would stall every phone. */
+async function unpack(bytes: Buffer): Promise<PackedSheet[]> {
+  const worker = new Worker(new URL('workbookWorker.js', import.meta.url), {
+    workerData: { bytes, batchRows: BATCH_ROWS },
+    resourceLimits: { maxOldGenerationSizeMb: MOST_HEAP_MB },
+    execArgv: [],
+  });
+  const [sheets] = (await once(worker, 'message').catch(
+    ({ code, message }: NodeJS.ErrnoException) => {
+      throw code === 'ERR_WORKER_OUT_OF_MEMORY'
+        ? new Problem('too_large', { message: 'The workbook is too large. Save the sheet as CSV' })
+        : new Problem('invalid_file', { message: `The workbook cannot be read: ${message}` });
+    },
+  )) as [PackedSheet[]];
+  return sheets;
+}
+
+function* rowsOf({ batches }: PackedSheet): Generator<Row[]> {
+  let line = 0;
+  for (const batch of batches) {
+    yield (JSON.parse(batch) as Cell[][]).map((cells) => ({ line: ++line, cells }));
+  }
 }
 
 export async function workbookTables(bytes: Buffer, wanted?: string): Promise<Table[]> {
-  const workbook = await readWorkbook(bytes).catch((error: Error) => {
-    throw new Problem('invalid_file', { message: `The workbook cannot be read: ${error.message}` });
-  });
+  const workbook = await unpack(bytes);
   const sheets = workbook.map(({ sheet }) => sheet);
   const chosen = workbook.filter(({ sheet }) => !wanted || sheet.trim() === wanted);
   if (chosen.length === 0) {
@@ -24,14 +44,8 @@ export async function workbookTables(bytes: Buffer, wanted?: string): Promise<Ta
       message: `The workbook has no sheet "${wanted}". It has: ${sheets.join(', ')}`,
     });
   }
-  return chosen.map(({ sheet, data }) => ({
-    source: { sheet, sheets },
-    *batches(size) {
-      for (let start = 0; start < data.length; start += size) {
-        yield data
-          .slice(start, start + size)
-          .map((row, index) => ({ line: start + index + 1, cells: row.map(cellOf) }));
-      }
-    },
-  }));
+  return chosen.map((packed) => {
+    const [top = []] = rowsOf(packed);
+    return { source: { sheet: packed.sheet, sheets }, top, batches: () => rowsOf(packed) };
+  });
 }
