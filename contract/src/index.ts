@@ -17,6 +17,7 @@ export * from './model/qrRoute';
 export * from './model/role';
 export * from './model/schedule';
 export * from './model/service';
+export * from './model/transfer';
 export * from './model/user';
 export * from './rules/actions';
 export * from './rules/builtInFields';
