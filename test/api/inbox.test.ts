@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { routes } from '@pindocket/contract';
+import { startMailbox } from '@pindocket/dev/standIns/mailbox';
 import { loadInstallation } from '@pindocket/server/configuration/installation';
 import { insertItems } from '@pindocket/server/items/insertItems';
+import { smtpMail } from '@pindocket/server/messaging/mail';
 import { systemActor } from '@pindocket/server/rights/actor';
-import { afterAll, afterEach, beforeAll, describe, expect, test, vi } from 'vitest';
+import { afterAll, afterEach, beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { site } from '../support/site';
 import { BACKENDS, startTestServer } from '../support/testServer';
 
@@ -158,12 +160,17 @@ describe.each(BACKENDS)('the inbox on %s', (kind) => {
   });
 
   test('with the mail server down the save succeeds, and the mail goes once it is back', async () => {
+    const [down, up] = [await startMailbox(), await startMailbox()];
+    onTestFinished(up.stop);
+    await down.stop();
+    const sendTo = ({ environment }) => smtpMail(environment.SMTP_URL, 'desk@plant-a.example').send;
     const send = vi
       .spyOn(server.backend.mail, 'send')
-      .mockRejectedValueOnce(new Error('ECONNREFUSED'));
+      .mockImplementationOnce(sendTo(down))
+      .mockImplementation(sendTo(up));
     const job = await tech.create('jobs', { summary: 'Lift stuck', priority: 5, assignee: 'mate' });
     await expect
-      .poll(() => lettersAbout(job), { timeout: 20_000 })
+      .poll(() => up.messages, { timeout: 20_000 })
       .toMatchObject([{ to: 'mate@plant-a.example', subject: `Urgent: ${job.id} assigned` }]);
     expect(send).toHaveBeenCalledTimes(2);
   });

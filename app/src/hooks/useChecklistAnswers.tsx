@@ -1,40 +1,55 @@
 import type { CheckResult, ChecklistEntry } from '@pindocket/contract';
+import { useEffect, useMemo, useRef } from 'react';
 import { type AfterNote, NoteSheet } from '@/components/checklist/NoteSheet';
+import { showError } from '@/utils/toast';
 import { useOutbox } from './useOutbox';
 import { useRemedialJob } from './useRemedialJob';
 import { useSheet } from './useSheet';
 
+/** The same object at every render, so that a tick redraws one row of a long checklist. */
 export function useChecklistAnswers(itemId: string) {
   const { queueTick } = useOutbox();
   const sheet = useSheet();
-  const raiseRemedial = useRemedialJob(itemId);
+  const remedialJob = useRemedialJob(itemId);
+  const raiseRemedial = useRef(remedialJob);
+  useEffect(() => {
+    raiseRemedial.current = remedialJob;
+  });
 
-  async function editNote(entry: ChecklistEntry): Promise<void> {
-    const { text, result } = entry;
-    // Kept here, so that swiping the sheet away loses no words.
-    let note = entry.note;
-    const next = await sheet.open<AfterNote>((close) => (
-      <NoteSheet
-        entry={entry}
-        offersRemedial={result === 'fail' && !!raiseRemedial}
-        onType={(typed) => (note = typed.trim() || undefined)}
-        onClose={close}
-      />
-    ));
-    if (next === 'clear') await queueTick(entry, { done: false });
-    else if (note !== entry.note) await queueTick(entry, { done: true, result, note });
-    if (next === 'remedial') raiseRemedial?.({ text, note });
-  }
+  return useMemo(() => {
+    async function editNote(entry: ChecklistEntry, typedSoFar = entry.note): Promise<void> {
+      const { text, result } = entry;
+      // Kept here, so that swiping the sheet away loses no words.
+      let note = typedSoFar;
+      const next = await sheet.open<AfterNote>((close) => (
+        <NoteSheet
+          entry={{ ...entry, note }}
+          offersRemedial={result === 'fail' && !!raiseRemedial.current}
+          onType={(typed) => (note = typed.trim() || undefined)}
+          onClose={close}
+        />
+      ));
+      try {
+        if (next === 'clear') await queueTick(entry, { done: false });
+        else if (note !== entry.note) await queueTick(entry, { done: true, result, note });
+      } catch (error) {
+        showError(error);
+        // Whoever pressed a button gets their words back. Whoever is leaving is let go.
+        return next ? editNote(entry, note) : undefined;
+      }
+      if (next === 'remedial') raiseRemedial.current?.({ text, note });
+    }
 
-  /** A failure is recorded first, and then asks what is wrong. */
-  async function choose(entry: ChecklistEntry, result: CheckResult): Promise<void> {
-    if (result !== entry.result) await queueTick(entry, { done: true, result, note: entry.note });
-    if (result === 'fail') await editNote({ ...entry, result });
-  }
+    /** A failure is recorded first, and then asks what is wrong. */
+    async function choose(entry: ChecklistEntry, result: CheckResult): Promise<void> {
+      if (result !== entry.result) await queueTick(entry, { done: true, result, note: entry.note });
+      if (result === 'fail') await editNote({ ...entry, result });
+    }
 
-  const toggle = (entry: ChecklistEntry) => queueTick(entry, { done: !entry.done });
+    const toggle = (entry: ChecklistEntry) => queueTick(entry, { done: !entry.done });
 
-  return { toggle, choose, editNote };
+    return { toggle, choose, editNote };
+  }, [queueTick, sheet]);
 }
 
 export type ChecklistAnswers = ReturnType<typeof useChecklistAnswers>;

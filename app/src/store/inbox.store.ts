@@ -21,6 +21,8 @@ const RECORD = 'messages';
 const store = createRecordStore('inbox', inboxStateSchema);
 const changeInTurn = createTurns();
 const arriveInTurn = createTurns();
+// Older messages that the user has asked for stay in view until the app restarts.
+const shownCounts = new WeakMap<AbortSignal, number>();
 
 export const currentInbox = ({ records } = store.useStore.getState()): InboxState =>
   records[RECORD] ?? EMPTY_INBOX;
@@ -62,13 +64,14 @@ async function fetchNewest(count: number, closed: AbortSignal): Promise<Listing>
 }
 
 /** Reads the newest messages again, and gives those that are news. On a new phone, none is. */
-export function syncInbox(count = DEFAULT_PAGE_SIZE): Promise<InboxMessage[]> {
+export function syncInbox(count?: number): Promise<InboxMessage[]> {
   const { closed } = currentWorkspace();
+  if (count) shownCounts.set(closed, count);
   return arriveInTurn(async () => {
     await store.whenLoaded();
     needNetwork();
     await sendMarks(closed);
-    const listing = await fetchNewest(count, closed);
+    const listing = await fetchNewest(shownCounts.get(closed) ?? DEFAULT_PAGE_SIZE, closed);
     const before = currentInbox();
     await change(closed, (inbox) => withListing(inbox, listing));
     if (before === EMPTY_INBOX) return [];

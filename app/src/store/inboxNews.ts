@@ -1,7 +1,6 @@
 import type { InboxMessage } from '@pindocket/contract';
 import { getAdapters } from '@/device/adapters';
-import { COUNTS_KEY, refreshHeld, refreshItem } from '@/offline/items';
-import { queryClient } from '@/offline/queryClient';
+import { refreshHeld, refreshItem } from '@/offline/items';
 import { keepPushed, syncInbox } from './inbox.store';
 import { restoreSession, useSessionStore } from './session.store';
 
@@ -17,7 +16,7 @@ async function actOn(news: readonly InboxMessage[]): Promise<void> {
   await Promise.allSettled([
     ...shown.map((message) => notifier.show(message)),
     ...[...itemIds].map((itemId) => refreshItem(itemId)),
-    ...(hasNewWork ? [refreshHeld(), queryClient.invalidateQueries({ queryKey: COUNTS_KEY })] : []),
+    ...(hasNewWork ? [refreshHeld()] : []),
   ]);
 }
 

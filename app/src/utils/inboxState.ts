@@ -62,10 +62,12 @@ export function withListing(
   { messages, unread, nextCursor }: Listing,
 ): InboxState {
   const readHere = new Set(messagesOf(inbox).flatMap(({ id, read }) => (read ? id : [])));
+  // A pushed message from before then is among the older ones, and counted with them.
+  const listedSince = (nextCursor && messages.at(-1)?.receivedAt) ?? '';
   const listed = {
     ...inbox,
     listed: messages,
-    pushed: without(inbox.pushed, messages),
+    pushed: without(inbox.pushed, messages).filter(({ receivedAt }) => receivedAt > listedSince),
     hasOlder: nextCursor !== null,
     olderUnread:
       nextCursor && !inbox.readThroughId ? Math.max(0, unread - unreadIn(messages).length) : 0,

@@ -7,13 +7,13 @@ import { ButtonRow } from '@/components/ui/ButtonRow';
 import { TextField } from '@/components/ui/TextField';
 import { Typography } from '@/components/ui/Typography';
 
-export type AfterNote = 'clear' | 'remedial';
+export type AfterNote = 'done' | 'clear' | 'remedial';
 
 interface Props {
   entry: ChecklistEntry;
   offersRemedial: boolean;
   onType: (note: string) => void;
-  onClose: (next?: AfterNote) => void;
+  onClose: (next: AfterNote) => void;
 }
 
 export function NoteSheet({ entry, offersRemedial, onType, onClose }: Props) {
@@ -21,34 +21,7 @@ export function NoteSheet({ entry, offersRemedial, onType, onClose }: Props) {
   const [note, setNote] = useState(entry.note ?? '');
   const hasFailed = entry.result === 'fail';
   return (
-    <Sheet
-      title={t(hasFailed ? 'talk.checklist.failedTitle' : 'talk.checklist.note')}
-      footer={
-        <>
-          {offersRemedial && (
-            <Button
-              icon="construct-outline"
-              label={t('talk.checklist.remedial')}
-              onPress={() => onClose('remedial')}
-            />
-          )}
-          <ButtonRow>
-            <Button
-              grow
-              variant="outline"
-              label={t('talk.checklist.clear')}
-              onPress={() => onClose('clear')}
-            />
-            <Button
-              grow
-              variant={offersRemedial ? 'outline' : 'primary'}
-              label={t('common.done')}
-              onPress={() => onClose()}
-            />
-          </ButtonRow>
-        </>
-      }
-    >
+    <Sheet title={t(hasFailed ? 'talk.checklist.failedTitle' : 'talk.checklist.note')}>
       <Typography color="muted" numberOfLines={2}>
         {entry.text}
       </Typography>
@@ -63,6 +36,28 @@ export function NoteSheet({ entry, offersRemedial, onType, onClose }: Props) {
           onType(typed);
         }}
       />
+      {/* Not in the footer: above a keyboard, two fixed rows would leave the note no room. */}
+      {offersRemedial && (
+        <Button
+          icon="construct-outline"
+          label={t('talk.checklist.remedial')}
+          onPress={() => onClose('remedial')}
+        />
+      )}
+      <ButtonRow>
+        <Button
+          grow
+          variant="outline"
+          label={t('talk.checklist.clear')}
+          onPress={() => onClose('clear')}
+        />
+        <Button
+          grow
+          variant={offersRemedial ? 'outline' : 'primary'}
+          label={t('common.done')}
+          onPress={() => onClose('done')}
+        />
+      </ButtonRow>
     </Sheet>
   );
 }
