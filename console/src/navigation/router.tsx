@@ -1,5 +1,6 @@
 import { type RouteObject, createBrowserRouter } from 'react-router';
 import { DeadEndScreen } from '@/screens/DeadEndScreen';
+import { ImportScreen } from '@/screens/import/ImportScreen';
 import { ItemScreen } from '@/screens/item/ItemScreen';
 import { NewItemScreen } from '@/screens/item/NewItemScreen';
 import { MessagesScreen } from '@/screens/messages/MessagesScreen';
@@ -38,6 +39,7 @@ const administration: RouteObject[] = [
   ...listAndForm('services', ServicesScreen, ServiceScreen),
   ...listAndForm('schedules', SchedulesScreen, ScheduleScreen),
   { path: 'devices', Component: DevicesScreen },
+  { path: 'import', Component: ImportScreen },
   { path: 'messages', Component: MessagesScreen },
   { path: 'plans', Component: PlansScreen },
   { path: 'qr-routes', Component: QrRoutesScreen },

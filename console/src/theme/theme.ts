@@ -13,6 +13,12 @@ export const TONE_COLOURS: Record<Tone, string> = {
 
 const closeButtonProps = { 'aria-label': 'Close' };
 
+// The list itself scrolls, which assistive technology understands as part of the input.
+const dropdown = {
+  defaultProps: { withScrollArea: false },
+  styles: { options: { maxHeight: 260, overflowY: 'auto' } },
+};
+
 export const theme = createTheme({
   fontFamily: 'Poppins, system-ui, sans-serif',
   fontSizes: { xs: '0.75rem', sm: '0.875rem', md: '0.9375rem', lg: '1.125rem', xl: '1.375rem' },
@@ -48,6 +54,7 @@ export const theme = createTheme({
   },
   components: {
     ActionIcon: { defaultProps: { variant: 'subtle', color: 'gray', size: 'input-sm' } },
+    Autocomplete: dropdown,
     Badge: { defaultProps: { variant: 'light' } },
     Checkbox: { defaultProps: { radius: 'xs' } },
     InputWrapper: {
@@ -55,7 +62,9 @@ export const theme = createTheme({
     },
     Menu: { defaultProps: { position: 'bottom-end', shadow: 'md' } },
     Modal: { defaultProps: { radius: 'xl', padding: 'xl', closeButtonProps } },
+    MultiSelect: dropdown,
     Notification: { defaultProps: { withBorder: true, closeButtonProps } },
+    Select: dropdown,
     Table: { defaultProps: { verticalSpacing: 'sm', horizontalSpacing: 'md' } },
   },
 });

@@ -35,7 +35,7 @@ test('a field and a preset added to a service reach phones, and a harmful change
   await desk.pick('Fill in automatically', 'In 7 days');
   await desk.choose('Sort by', 'Next visit, ascending');
 
-  await desk.go('People');
+  await desk.follow('People');
   await desk.dialog('Leave without saving?').submit('Keep editing');
   await desk.submit();
 

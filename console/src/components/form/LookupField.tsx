@@ -34,7 +34,10 @@ export function LookupField({ bind, serviceId, known, ...props }: Props) {
         setPicked(option);
         bind.set(value ?? undefined);
       }}
-      onInput={({ currentTarget }) => setTyped(currentTarget.value)}
+      onInput={({ currentTarget }) => {
+        setTyped(currentTarget.value);
+        if (!currentTarget.value) bind.set(undefined);
+      }}
       onDropdownOpen={() => setOpen(true)}
       onDropdownClose={() => {
         setOpen(false);

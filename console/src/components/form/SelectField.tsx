@@ -19,7 +19,8 @@ export function SelectField<Value extends string>({ bind, options, ...props }: P
       onChange={(chosen) => bind.set((chosen ?? undefined) as Value | undefined)}
       searchable={options.length > LONG_LIST}
       clearable={!props.required}
-      allowDeselect={false}
+      // The only way to clear it from the keyboard.
+      allowDeselect={!props.required}
       nothingFoundMessage="Nothing to choose"
       {...props}
     />

@@ -1,7 +1,9 @@
 import { Button, Menu } from '@mantine/core';
+import { pathOf, routes } from '@pindocket/contract';
 import {
   IoChevronDown,
   IoCloudUploadOutline,
+  IoDownloadOutline,
   IoPrintOutline,
   IoQrCodeOutline,
 } from 'react-icons/io5';
@@ -9,7 +11,7 @@ import { Link } from 'react-router';
 import { useService } from '@/hooks/useService';
 import { useSession } from '@/hooks/useSession';
 import { useView } from '@/hooks/useView';
-import { printAddress } from '@/utils/addresses';
+import { printAddress, queryOf } from '@/utils/addresses';
 
 /** What can be done with everything that the filter matches. */
 export function ListMenu() {
@@ -37,6 +39,14 @@ export function ListMenu() {
           leftSection={<IoQrCodeOutline />}
         >
           Print QR labels
+        </Menu.Item>
+        <Menu.Item
+          component="a"
+          href={pathOf(routes.exportItems, { id }) + queryOf(view)}
+          download
+          leftSection={<IoDownloadOutline />}
+        >
+          Export as CSV
         </Menu.Item>
         {user.admin && (
           <Menu.Item
