@@ -30,7 +30,6 @@ export const place = {
     saved: 'Pin saved',
     manyPins: 'Only {{limit}} of the pins on this plan are shown.',
     discardTitle: 'Discard the new pin?',
-    discardMessage: 'It has not been saved.',
     none: 'No plans yet',
     noneHint: 'Ask your administrator to upload the floor plans.',
   },
