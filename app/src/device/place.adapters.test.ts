@@ -16,7 +16,9 @@ const [[taskName, runTask]] = jest.mocked(defineTask).mock.calls as [Parameters<
 
 const deliver = (latitude: number) =>
   runTask({
-    data: { locations: [{ coords: { latitude, longitude: -1.4, accuracy: -1 }, timestamp: Date.now() }] },
+    data: {
+      locations: [{ coords: { latitude, longitude: -1.4, accuracy: -1 }, timestamp: Date.now() }],
+    },
     error: null,
     executionInfo: { eventId: 'event', taskName },
   });
@@ -48,7 +50,12 @@ test('a locked keychain costs the background task neither session nor outbox', a
 
   await deliver(50.2);
   expect(report.mock.calls).toMatchObject([
-    [{ headers: { Authorization: 'Bearer token-1' }, body: { positions: [{ lat: 50.2, accuracy: null }] } }],
+    [
+      {
+        headers: { Authorization: 'Bearer token-1' },
+        body: { positions: [{ lat: 50.2, accuracy: null }] },
+      },
+    ],
   ]);
   await currentWorkspace().outboxLoaded;
   expect(currentWorkspace().queue.ops()).toMatchObject([{ payload: { text: 'Belt replaced' } }]);
@@ -66,8 +73,13 @@ test('a task that has outlived its session stops itself and reports nothing', as
 
 test("tiles come from the administrator's address alone, with no token", async () => {
   await registerPhone();
-  const tiles = placeAdapters.tilesFor({ tileUrl: 'https://tiles.example/{z}/{x}/{y}.png', attribution: '© Estates' });
+  const tiles = placeAdapters.tilesFor({
+    tileUrl: 'https://tiles.example/{z}/{x}/{y}.png',
+    attribution: '© Estates',
+  });
   expect(tiles?.attribution).toBe('© Estates');
-  expect(tiles?.sourceOf({ z: 10, x: 511, y: 340 })).toStrictEqual({ uri: 'https://tiles.example/10/511/340.png' });
+  expect(tiles?.sourceOf({ z: 10, x: 511, y: 340 })).toStrictEqual({
+    uri: 'https://tiles.example/10/511/340.png',
+  });
   expect(placeAdapters.tilesFor(null)).toBeNull();
 });

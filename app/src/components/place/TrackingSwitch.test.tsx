@@ -90,7 +90,10 @@ test('switched off with no signal, it erases later and sends nothing more', asyn
 
 test('a slow report cannot land after the erasure', async () => {
   let arrive = () => {};
-  const report = stubRoute(routes.reportPositions, () => new Promise((resolve) => (arrive = () => resolve(OK))));
+  const report = stubRoute(
+    routes.reportPositions,
+    () => new Promise((resolve) => (arrive = () => resolve(OK))),
+  );
   const erase = stubRoute(routes.erasePosition, () => OK);
   await turnOn();
   await act(async () => void receiveBackgroundFixes([aFix()]));

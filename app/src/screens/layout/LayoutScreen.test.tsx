@@ -1,5 +1,6 @@
 import { type DataItem, routes } from '@pindocket/contract';
 import { act, fireEventAsync, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { navigationRef } from '@/navigation/navigationRef';
 import { readDetails, rememberItem } from '@/offline/items';
@@ -39,7 +40,12 @@ const layOut = async () =>
   });
 
 const touch = (gesture: 'tap' | 'long-press', x: number, y: number) =>
-  act(async () => fireGestureHandler(getByGestureTestId(`pan-zoom-${gesture}`), [{ x, y }]));
+  act(async () =>
+    fireGestureHandler(
+      getByGestureTestId(`pan-zoom-${gesture}`),
+      [State.BEGAN, State.ACTIVE, State.END].map((state) => ({ state, x, y })),
+    ),
+  );
 
 const saveButton = () => screen.getByRole('button', { name: 'Save' });
 
@@ -57,12 +63,19 @@ test('with no signal, a pin dropped on a chosen plan is saved as fractions of th
 
   await screen.findByText('The pin is waiting to send');
   expect(screen.getByLabelText('Pin of JOB-1')).toHaveStyle({ left: '25%', top: '75%' });
-  expect((await readDetails('JOB-1'))?.item.layoutPin).toEqual({ layoutId: 'roof', x: 0.25, y: 0.75 });
+  expect((await readDetails('JOB-1'))?.item.layoutPin).toEqual({
+    layoutId: 'roof',
+    x: 0.25,
+    y: 0.75,
+  });
 });
 
 test('a tap opens the nearest of two pins that overlap', async () => {
   const pin = (itemId: string, x: number) => ({ itemId, title: 'Fan', closed: false, x, y: 0.5 });
-  stubRoute(routes.listPins, () => ({ pins: [pin('AS-2', 0.5), pin('AS-3', 0.53)], hasMore: false }));
+  stubRoute(routes.listPins, () => ({
+    pins: [pin('AS-2', 0.5), pin('AS-3', 0.53)],
+    hasMore: false,
+  }));
   await registerPhone({ config });
   await open(anItem());
   await layOut();

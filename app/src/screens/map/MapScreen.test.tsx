@@ -14,7 +14,9 @@ async function openMap(changes: Partial<ItemDetails> = {}, adapters = createAdap
   await registerPhone({ adapters });
   const rights = { edit: true, contribute: true, actions: [] };
   const parts = { rights, comments: [], checklist: [], team: [], attachments: [] };
-  await act(async () => rememberDetails({ item: anItem({ location: site }), ...parts, ...changes }));
+  await act(async () =>
+    rememberDetails({ item: anItem({ location: site }), ...parts, ...changes }),
+  );
   await renderScreen('Map', MapScreen, { itemId: 'JOB-1' }, { reaches: ['Details'] });
   await fireEventAsync(await screen.findByTestId('map'), 'layout', {
     nativeEvent: { layout: { width: 360, height: 500 } },
@@ -35,7 +37,10 @@ test('shows the item and the user on plain ground, with distance and accuracy', 
 });
 
 test('where no position ever comes, the item shows at once and a message follows', async () => {
-  jest.useFakeTimers({ advanceTimers: true });
+  jest.useFakeTimers({
+    advanceTimers: true,
+    doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate', 'requestAnimationFrame'],
+  });
   await openMap();
   expect(screen.getByLabelText('Position of the item')).toBeOnTheScreen();
   await act(async () => jest.advanceTimersByTime(10_000));
@@ -44,7 +49,8 @@ test('where no position ever comes, the item shows at once and a message follows
 
 test('GPS is off whenever the map is out of sight', async () => {
   const { location } = await openMap();
-  const expectWatchers = (count: number) => waitFor(() => expect(location.watchers.size).toBe(count));
+  const expectWatchers = (count: number) =>
+    waitFor(() => expect(location.watchers.size).toBe(count));
   await expectWatchers(1);
   await setAppState('background');
   await expectWatchers(0);

@@ -23,16 +23,22 @@ const config = aConfig({
     { pattern: 'stores', kind: 'openService', params: { serviceId: 'assets' } },
   ],
 });
-const asset = (n: number) => anItem({ id: `AS-${n}`, sequence: n, serviceId: 'assets', title: `AHU-${n}` });
+const asset = (n: number) =>
+  anItem({ id: `AS-${n}`, sequence: n, serviceId: 'assets', title: `AHU-${n}` });
 
 const allowCamera = (granted: boolean) => {
   const answer = { granted } as PermissionResponse;
   jest.spyOn(Camera, 'requestCameraPermissionsAsync').mockResolvedValue(answer);
   jest.spyOn(Camera, 'getCameraPermissionsAsync').mockResolvedValue(answer);
 };
-const serverFinds = (target: ScanTarget | null) => stubRoute(routes.resolveScan, () => ({ target }));
+const serverFinds = (target: ScanTarget | null) =>
+  stubRoute(routes.resolveScan, () => ({ target }));
 const camera = () => screen.queryByTestId('scanner-camera', { includeHiddenElements: true });
-const opened = () => navigationRef.getRootState()?.routes.slice(1).map(({ params }) => params);
+const opened = () =>
+  navigationRef
+    .getRootState()
+    ?.routes.slice(1)
+    .map(({ params }) => params);
 const hold = (...items: DataItem[]) => act(async () => items.forEach(rememberItem));
 
 /** Each report has its own corners, as when a hand shakes, so expo-camera passes them all on. */
@@ -93,14 +99,17 @@ describe('the Scan tab', () => {
   test.each([
     [true, 'AS-9'],
     [false, 'RM-5'],
-  ])('a held room yields to an asset with its tag only if that can be known (online: %s)', async (hasNetwork, itemId) => {
-    serverFinds({ kind: 'openItem', item: asset(9) });
-    useConnectionStore.setState({ hasNetwork });
-    await hold(anItem({ id: 'RM-5', sequence: 5, serviceId: 'rooms', title: 'AHU-9' }));
-    await openTab();
-    await sight('AHU-9');
-    await waitFor(() => expect(opened()).toEqual([{ itemId }]));
-  });
+  ])(
+    'a held room yields to an asset with its tag only if that can be known (online: %s)',
+    async (hasNetwork, itemId) => {
+      serverFinds({ kind: 'openItem', item: asset(9) });
+      useConnectionStore.setState({ hasNetwork });
+      await hold(anItem({ id: 'RM-5', sequence: 5, serviceId: 'rooms', title: 'AHU-9' }));
+      await openTab();
+      await sight('AHU-9');
+      await waitFor(() => expect(opened()).toEqual([{ itemId }]));
+    },
+  );
 
   test("a server's failure is not passed off as an unknown code", async () => {
     stubRoute(routes.resolveScan, () => Promise.reject(new Problem('database_unavailable')));
@@ -156,7 +165,7 @@ describe('a scan for a field', () => {
     expect(camera()).toBeNull();
   });
 
-  test("finds a person by the user ID on their badge", async () => {
+  test('finds a person by the user ID on their badge', async () => {
     stubRoute(routes.listPeople, () => ({ people: [{ userId: 'mate', name: 'Émile', role: '' }] }));
     await scanInto('person');
     await sight('MATE');
