@@ -3,8 +3,6 @@ import { importOptionsSchema, importReportSchema } from '../model/transfer';
 import { selectionQuery } from './items.routes';
 import { defineRoutes, idParams, jsonParam } from './route';
 
-export * from '../model/transfer';
-
 const importParts = z.object({ options: jsonParam(importOptionsSchema).optional() });
 
 export const transferRoutes = defineRoutes({
