@@ -58,7 +58,10 @@ test('a missed message arrives once, its forbidden item is unavailable, and revo
   await expect(page.getByText('Item unavailable')).toBeVisible();
   await expect(page.getByText(job.title)).toHaveCount(0);
 
-  await site.configure({ users: [{ id: 'requester', name: 'Gone', disabled: true }] });
+  const admin = await site.consoleOf('admin');
+  const { devices } = await admin.ok(routes.listDevices);
+  const { id } = devices.find(({ userId }) => userId === 'requester');
+  await admin.ok(routes.revokeDevice, { params: { id } });
   await expect(page.getByText('Register this device')).toBeVisible();
 });
 
