@@ -18,7 +18,6 @@ import { COUNTS_KEY, needNetwork, queryClient } from './queryClient';
 import type { Workspace } from './workspace';
 
 export { onOwnWork, refreshHeld } from './held/readiness';
-export { COUNTS_KEY };
 
 export const detailsKey = (itemId: string) => ['details', itemId];
 

@@ -78,7 +78,7 @@ export function openWorkspace(options: WorkspaceOptions) {
       await clock.loaded;
       const itemTitle = items.peek(op.itemId)?.item.title;
       await queue.add({ ...op, itemTitle, moment: moment ?? clock.moment() });
-      void clock.save();
+      await clock.save();
     },
     recordsFolder: (name: string) => subfolder(work, 'records', name),
     clearCache: () => held.clear(() => Promise.all([items.clear(), answers.clear()])),

@@ -10,6 +10,8 @@ export interface TimeSources {
   uptime: () => number;
 }
 
+const stretchesSchema = z.array(z.object({ end: z.number(), length: z.number() }));
+
 const clockSchema = z.object({
   /** Steady time less wall time. */
   correction: z.number(),
@@ -17,9 +19,9 @@ const clockSchema = z.object({
   /** The server's time less steady time, when they were last compared. */
   server: z.object({ lead: z.number(), roundTrip: z.number() }).optional(),
   /** Stretches since then for which only the wall clock vouches: sleeps, restarts and jumps. */
-  gaps: z.array(z.object({ from: z.number(), length: z.number() })),
+  gaps: stretchesSchema,
   /** Time that such a stretch counted and the server did not. */
-  errors: z.array(z.object({ from: z.number(), length: z.number() })),
+  errors: stretchesSchema,
 });
 
 const NAME = 'clock';
@@ -40,11 +42,11 @@ export function createSteadyClock(folder: Folder, { wall, uptime }: TimeSources)
     lastUptime += ran;
     const jump = wall() + clock.correction - (clock.last + ran);
     if (jump < -TOLERANCE_MS) clock.correction -= jump - 1;
+    clock.last = Math.max(clock.last, wall() + clock.correction);
     if (Math.abs(jump) > TOLERANCE_MS) {
-      const gap = { from: clock.last, length: Math.max(jump, 0) };
+      const gap = { end: clock.last, length: Math.max(jump, 0) };
       clock.gaps = [...clock.gaps, gap].slice(-REMEMBERED);
     }
-    clock.last = Math.max(clock.last, wall() + clock.correction);
     return clock.last;
   }
 
@@ -53,7 +55,7 @@ export function createSteadyClock(folder: Folder, { wall, uptime }: TimeSources)
     const [gap] = clock.gaps
       .filter(({ length }) => length >= error - slack)
       .sort((a, b) => a.length - b.length);
-    if (gap) clock.errors = [...clock.errors, { from: gap.from, length: error }].slice(-REMEMBERED);
+    if (gap) clock.errors = [...clock.errors, { end: gap.end, length: error }].slice(-REMEMBERED);
   }
 
   // Without its record the clock falls back on wall time, which is no reason to refuse work.
@@ -75,7 +77,7 @@ export function createSteadyClock(folder: Folder, { wall, uptime }: TimeSources)
     /** Whether the age of work done at `steady` rests on the wall clock alone. */
     isInDoubt(steady: number): boolean {
       now();
-      return !!clock.server && clock.gaps.some(({ from }) => from >= steady);
+      return !!clock.server && clock.gaps.some(({ end }) => end > steady);
     },
 
     async compareWithServer<Answer extends { now: string }>(ask: () => Promise<Answer>) {
@@ -96,7 +98,7 @@ export function createSteadyClock(folder: Folder, { wall, uptime }: TimeSources)
 
     ageOf(steady: number): number {
       const miscounted = clock.errors
-        .filter(({ from }) => from >= steady)
+        .filter(({ end }) => end > steady)
         .reduce((total, { length }) => total + length, 0);
       return Math.max(0, Math.round(now() - steady - miscounted));
     },
