@@ -3,7 +3,7 @@ import type { DevOptions } from './devOptions';
 import { runInPreview } from './tools';
 
 /** Starts Metro for the preview, and waits until it serves the page. */
-export async function startBundler({ apiUrl, previewUrl, previewPort, onLan }: DevOptions) {
+export async function startBundler({ apiUrl, previewPort, onLan }: DevOptions) {
   const flags = ['start', '--port', `${previewPort}`, onLan ? '--lan' : '--localhost'];
   const metro = runInPreview('expo', flags, {
     env: { EXPO_PUBLIC_API_URL: apiUrl },
@@ -11,7 +11,7 @@ export async function startBundler({ apiUrl, previewUrl, previewPort, onLan }: D
     reject: false,
   });
   const isServing = () =>
-    fetch(`${previewUrl}/status`).then(
+    fetch(`http://localhost:${previewPort}/status`).then(
       ({ ok }) => ok,
       () => false,
     );

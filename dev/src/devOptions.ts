@@ -11,10 +11,9 @@ function lanAddress(): string {
 
 export type DevOptions = ReturnType<typeof readDevOptions>;
 
-export function readDevOptions() {
+export function readDevOptions({ DATABASE_URL, PORT, PREVIEW_PORT }: NodeJS.ProcessEnv) {
   const flag = { type: 'boolean', default: false } as const;
   const { values } = parseArgs({ options: { 'no-app': flag, memory: flag, lan: flag } });
-  const { DATABASE_URL, PORT, PREVIEW_PORT } = process.env;
   const port = Number(PORT || 4000);
   const previewPort = Number(PREVIEW_PORT || 8081);
   const host = values.lan ? lanAddress() : 'localhost';

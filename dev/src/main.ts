@@ -15,7 +15,7 @@ const { close } = closeWithGrace({ delay: 5000, logger: false }, async () => {
 });
 
 try {
-  const options = readDevOptions();
+  const options = readDevOptions(process.env);
   const mailbox = await startMailbox();
   const [backend] = await Promise.all([
     openDevBackend(options, mailbox),
@@ -35,6 +35,7 @@ try {
       ? `  API           ${options.apiUrl}/api`
       : `  Console       ${options.apiUrl}`,
     `  Dev desk      http://localhost:${options.deskPort} (test logins, mailbox, QR labels)`,
+    `  Mail catcher  ${mailbox.environment.SMTP_URL}`,
   ];
   console.log(`\n${lines.join('\n')}\n`);
 } catch (error) {

@@ -27,6 +27,7 @@ interface Fixtures {
 
 export const test = base.extend<Fixtures, { workerCamera: FakeCamera }>({
   workerCamera: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads what a fixture needs from it.
     async ({}, provide) => {
       const camera = createFakeCamera();
       await provide(camera);

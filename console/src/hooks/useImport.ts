@@ -27,5 +27,7 @@ export function useImport(serviceId: string, file: File) {
   useLeaveGuard(importing.isPending);
 
   const hindrance = preview.data && importHindrance(preview.data, options);
-  return { options, setOptions, preview, hindrance, importing, progress };
+  // An option, such as an empty sheet, may be what failed.
+  const startAgain = () => (Object.keys(options).length > 0 ? setOptions({}) : preview.refetch());
+  return { options, setOptions, preview, startAgain, hindrance, importing, progress };
 }

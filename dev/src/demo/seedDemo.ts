@@ -55,7 +55,13 @@ async function populate(stage: Stage): Promise<void> {
     await addItems(stage, 'requests', requests(idOf, reporter), reporter);
   }
   await addItems(stage, 'inspections', inspections(idOf, today));
-  await playMorning(stage, await addItems(stage, 'work-orders', workOrders(idOf, today)));
+  const jobs = workOrders(idOf, today);
+  // Raised by those who did them, the finished jobs send nobody an assignment.
+  for (const job of jobs.filter(({ values }) => values.completedOn)) {
+    await addItems(stage, 'work-orders', [job], String(job.values.assignee));
+  }
+  const current = jobs.filter(({ values }) => !values.completedOn);
+  await playMorning(stage, await addItems(stage, 'work-orders', current));
 }
 
 /** Fills an empty installation with Harbour Campus through the server's own rules, all or nothing. */

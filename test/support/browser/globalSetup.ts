@@ -15,7 +15,7 @@ async function seedTemplate(DATABASE_URL: string, MEDIA_DIR: string) {
 
 /** Builds the preview and the console once, and seeds the demo that each test gets a copy of. */
 export default async function globalSetup() {
-  const { PREVIEW_URL, PREVIEW_DIR } = process.env;
+  const runningPreview = process.env.PREVIEW_URL;
   const template = await scratchDatabase();
   const scratch = await mkdtemp(join(tmpdir(), 'pindocket-journeys-'));
   const media = join(scratch, 'media');
@@ -25,7 +25,9 @@ export default async function globalSetup() {
   };
 
   const [preview] = await Promise.all([
-    PREVIEW_URL ? undefined : servePreview(resolve(PREVIEW_DIR || join(scratch, 'preview'))),
+    runningPreview
+      ? undefined
+      : servePreview(resolve(process.env.PREVIEW_DIR || join(scratch, 'preview'))),
     buildConsole(),
     seedTemplate(template.url, media),
   ]).catch(async (error: unknown) => {
@@ -33,7 +35,7 @@ export default async function globalSetup() {
     throw error;
   });
   Object.assign(process.env, {
-    PREVIEW_URL: preview?.url ?? PREVIEW_URL,
+    PREVIEW_URL: preview?.url ?? runningPreview,
     DEMO_DATABASE: template.name,
     DEMO_MEDIA: media,
   });

@@ -19,7 +19,7 @@ interface Props {
 }
 
 export function FileImport({ service, file, onFinished }: Props) {
-  const { options, setOptions, preview, hindrance, importing, progress } = useImport(
+  const { options, setOptions, preview, startAgain, hindrance, importing, progress } = useImport(
     service.id,
     file,
   );
@@ -48,7 +48,7 @@ export function FileImport({ service, file, onFinished }: Props) {
   if (!report)
     return (
       <Section>
-        <Pending query={preview} />
+        <Pending query={{ error: preview.error, refetch: startAgain }} />
       </Section>
     );
 
