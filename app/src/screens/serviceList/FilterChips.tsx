@@ -1,11 +1,11 @@
 import type { ServiceConfig } from '@pindocket/contract';
-import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type LayoutChangeEvent, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
 import { useSheet } from '@/hooks/useSheet';
 import { CustomFilterSheet } from '@/screens/customFilter/CustomFilterSheet';
 import { spacing } from '@/theme';
+import { useChipInView } from './useChipInView';
 import type { ListFilters } from './useListFilters';
 
 interface Props {
@@ -16,9 +16,8 @@ interface Props {
 export function FilterChips({ service, filters }: Props) {
   const { t } = useTranslation();
   const sheet = useSheet();
-  const { width } = useWindowDimensions();
-  const row = useRef<ScrollView>(null);
   const { preset, custom, activeSaved } = filters;
+  const { row, measure } = useChipInView((activeSaved ?? preset)?.id);
 
   async function editCustom() {
     const applied = await sheet.open<ListFilters['custom']>((close) => (
@@ -26,12 +25,6 @@ export function FilterChips({ service, filters }: Props) {
     ));
     if (applied !== undefined) filters.chooseCustom(applied);
   }
-
-  // A list that is narrowed by a chip out of sight would look as if items were missing.
-  const reveal = (isSelected: boolean, { nativeEvent: { layout } }: LayoutChangeEvent) => {
-    const overhang = layout.x + layout.width + spacing.gutter - width;
-    if (isSelected && overhang > 0) row.current?.scrollTo({ x: overhang, animated: false });
-  };
 
   return (
     <ScrollView
@@ -53,7 +46,7 @@ export function FilterChips({ service, filters }: Props) {
           key={filter.id}
           label={filter.name}
           selected={filter === preset}
-          onLayout={(event) => reveal(filter === preset, event)}
+          onLayout={(event) => measure(filter.id, event)}
           onPress={() => filters.choosePreset(filter === preset ? undefined : filter.id)}
         />
       ))}
@@ -63,7 +56,7 @@ export function FilterChips({ service, filters }: Props) {
           icon="bookmark-outline"
           label={filter.name}
           selected={filter === activeSaved}
-          onLayout={(event) => reveal(filter === activeSaved, event)}
+          onLayout={(event) => measure(filter.id, event)}
           onPress={() => filters.chooseCustom(filter === activeSaved ? null : filter)}
         />
       ))}
