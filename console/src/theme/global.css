@@ -12,6 +12,10 @@ html {
   --input-bd: var(--field-line);
 }
 
+.mantine-Checkbox-input:not(:checked, [data-indeterminate], [data-error]) {
+  border-color: var(--field-line);
+}
+
 .mantine-Input-input:disabled {
   border-color: var(--line);
   background: light-dark(var(--mantine-color-gray-1), var(--mantine-color-dark-5));

@@ -82,5 +82,9 @@ export const colourVariables: CSSVariablesResolver = () => ({
     '--line': '#1E293B',
     '--field-line': '#5B6B82',
     '--mantine-color-error': '#F87171',
+    '--mantine-color-pine-light': '#14333A',
+    '--mantine-color-pine-light-hover': '#184045',
+    '--mantine-color-pine-light-color': '#6EE7B7',
+    '--mantine-color-red-light': '#3B1C26',
   },
 });

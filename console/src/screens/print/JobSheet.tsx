@@ -99,18 +99,20 @@ export function JobSheet({ details }: Props) {
       {checklist.length > 0 &&
         part('Checklist', <CheckList checklist={checklist} />, progressOf(checklist))}
       {evidence.length > 0 && part('Attachments', <EvidenceGrid attachments={evidence} />)}
-      {position &&
-        part(
-          'Position',
-          plan && (
-            <Box maw={`${(PLAN_HEIGHT_MM * plan.widthPx) / plan.heightPx}mm`}>
-              <PinnedPlan plan={plan} pin={item.layoutPin} />
-            </Box>
-          ),
-          position,
-        )}
       {comments.length > 0 && part('Comments', <CommentThread comments={comments} />)}
-      {signatures.length > 0 && part('Signature', <EvidenceGrid attachments={signatures} />)}
+      <div className={classes.closing}>
+        {position &&
+          part(
+            'Position',
+            plan && (
+              <Box maw={`${(PLAN_HEIGHT_MM * plan.widthPx) / plan.heightPx}mm`}>
+                <PinnedPlan plan={plan} pin={item.layoutPin} />
+              </Box>
+            ),
+            position,
+          )}
+        {signatures.length > 0 && part('Signature', <EvidenceGrid attachments={signatures} />)}
+      </div>
       <Text size="xs" c="dimmed" mt="lg">
         {factLine(
           item.id,

@@ -36,6 +36,11 @@
     padding: 14mm;
   }
 
+  /* Keeps an ordinary job to one page. */
+  @media print {
+    zoom: 0.85;
+  }
+
   & h3 {
     margin-block: var(--mantine-spacing-md) var(--mantine-spacing-xs);
     padding-top: var(--mantine-spacing-sm);
@@ -57,6 +62,14 @@
   & [role='listitem'] {
     break-inside: avoid;
   }
+}
+
+.closing {
+  display: grid;
+  grid-auto-columns: 3fr 2fr;
+  grid-auto-flow: column;
+  gap: var(--mantine-spacing-md);
+  break-inside: avoid;
 }
 
 .labels {

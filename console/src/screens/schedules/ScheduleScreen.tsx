@@ -35,7 +35,7 @@ function MatchCount({ schedule }: { schedule: Schedule }) {
       query: { filter: JSON.stringify(schedule.conditions) },
     }),
   );
-  return data && <StatusPill tone="info">{`${formatTotal(data.count)} today`}</StatusPill>;
+  return data && <StatusPill tone="info">{`Matches ${formatTotal(data.count)} today`}</StatusPill>;
 }
 
 export function ScheduleScreen() {
@@ -65,7 +65,7 @@ export function ScheduleScreen() {
               </Row>
               <CheckField
                 label="Running"
-                description="Untick to pause it."
+                description="While this is off, it makes no jobs."
                 bind={bind.at('enabled')}
               />
             </Section>
