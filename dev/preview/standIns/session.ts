@@ -7,7 +7,9 @@ const API_KEY = 'pindocket.api';
 const named = new URLSearchParams(location.search).get('api');
 if (named) localStorage.setItem(API_KEY, named);
 const address =
-  localStorage.getItem(API_KEY) ?? process.env.EXPO_PUBLIC_API_URL ?? 'http://localhost:4000';
+  localStorage.getItem(API_KEY) ??
+  (process.env.EXPO_PUBLIC_API_URL as string | undefined) ??
+  'http://localhost:4000';
 
 export const sessionStandIns: SessionAdapters = {
   token: {

@@ -7,7 +7,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { TextInput, type TextInputProps } from 'react-native-paper';
-import { FIELD_HEIGHT, radius, typeScale } from '@/theme';
+import { radius, typeScale } from '@/theme';
 import { type FieldAction, FieldActions, FieldNote, roomFor } from './fieldParts';
 
 interface Props extends Omit<TextInputProps, 'error' | 'label' | 'style' | 'ref'> {
@@ -28,8 +28,8 @@ export function TextField({ label, error, hint, actions = [], style, ref, ...inp
         aria-label={label}
         error={Boolean(error)}
         {...input}
-        ref={ref as TextInputProps['ref']}
-        style={[styles.input, !input.multiline && styles.line]}
+        ref={ref}
+        style={styles.input}
         outlineStyle={styles.outline}
         contentStyle={[{ paddingRight: roomFor(actions) }, input.multiline && styles.lines]}
       />
@@ -41,7 +41,6 @@ export function TextField({ label, error, hint, actions = [], style, ref, ...inp
 
 const styles = StyleSheet.create({
   input: { fontSize: typeScale.body.fontSize },
-  line: { height: FIELD_HEIGHT },
   lines: { minHeight: 96, maxHeight: 180 },
   outline: { borderRadius: radius.field },
 });
