@@ -30,7 +30,7 @@ export const DraftCard = memo(function DraftCard({ draft, isWaiting, isOnItem }:
   const navigation = useAppNavigation();
   const isOnline = useIsOnline();
   const service = useService(draft.serviceId);
-  const review = useDraftReview(draft.id);
+  const review = useDraftReview(draft);
   const photoCount = useDraftPhotos(draft.id).length;
   const { id, serviceId, base, values, titles } = draft;
 
@@ -40,6 +40,9 @@ export const DraftCard = memo(function DraftCard({ draft, isWaiting, isOnItem }:
   const entered = draft.fields.filter(
     ({ key }) => draft.kind === 'edit' || (values[key] ?? null) !== null,
   );
+  // The action may ask for other inputs by now.
+  const action =
+    draft.kind === 'action' && service?.actions.find((now) => now.id === draft.action.id);
   const open = () =>
     base
       ? navigation.push('Details', { itemId: base.id })
@@ -94,12 +97,12 @@ export const DraftCard = memo(function DraftCard({ draft, isWaiting, isOnItem }:
           onPress={() => review.discard(draft)}
         />
         <View style={styles.fill} />
-        {draft.kind === 'action' && draft.action.inputs.length > 0 && (
+        {action && action.inputs.length + draft.fields.length > 0 && (
           <Button
             variant="text"
             label={t('details.drafts.edit')}
             disabled={review.isBusy}
-            onPress={() => review.editInputs(draft)}
+            onPress={() => review.editInputs({ ...draft, action })}
           />
         )}
         {service && !isOnItem && (

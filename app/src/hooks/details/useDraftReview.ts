@@ -10,25 +10,28 @@ import { showToast } from '@/utils/toast';
 import { askForInputs } from './askForInputs';
 import { submitDraft } from './submitDraft';
 
+type Failure = Pick<Draft, 'values'> & { reason: string };
+
 interface ReviewState {
   sendingId?: string;
-  /** Why each draft's last try failed. */
-  reasons: Record<string, string | undefined>;
+  /** Why each draft's last try failed. It holds for the values that were tried. */
+  failures: Record<string, Failure | undefined>;
 }
 
-const useReview = create<ReviewState>(() => ({ reasons: {} }));
+const useReview = create<ReviewState>(() => ({ failures: {} }));
 
-const setReason = (id: string, reason?: string) =>
-  useReview.setState(({ reasons }) => ({ reasons: { ...reasons, [id]: reason } }));
+const setFailure = (id: string, failure?: Failure) =>
+  useReview.setState(({ failures }) => ({ failures: { ...failures, [id]: failure } }));
 
 async function noteUnsent({ draft, error, theirs }: Unsent) {
-  setReason(draft.id, theirs ? t('details.drafts.changed') : describeRefusal(error, draft.fields));
+  const reason = theirs ? t('details.drafts.changed') : describeRefusal(error, draft.fields);
+  setFailure(draft.id, { reason, values: draft.values });
   // After a 401 the drafts are out of reach, and stay as they were.
   if (findDraft(draft.id)) await keepDraft(draft);
 }
 
 async function whileSending<Result>(id: string, send: () => Promise<Result>): Promise<Result> {
-  setReason(id);
+  setFailure(id);
   useReview.setState({ sendingId: id });
   return send().finally(() => useReview.setState({ sendingId: undefined }));
 }
@@ -76,10 +79,13 @@ async function editInputs(draft: ActionDraft): Promise<void> {
 
 const review = { sendOne, sendAll, discard, editInputs };
 
-/** What the user can do with kept drafts. With an ID, also how that one stands. */
-export function useDraftReview(draftId?: string) {
+/** What the user can do with kept drafts. Given one, also how it stands. */
+export function useDraftReview(draft?: Draft) {
   const isBusy = useReview(({ sendingId }) => sendingId !== undefined);
-  const isSending = useReview(({ sendingId }) => sendingId !== undefined && sendingId === draftId);
-  const reason = useReview(({ reasons }) => reasons[draftId ?? '']);
+  const isSending = useReview(
+    ({ sendingId }) => sendingId !== undefined && sendingId === draft?.id,
+  );
+  const failure = useReview(({ failures }) => failures[draft?.id ?? '']);
+  const reason = failure?.values === draft?.values ? failure?.reason : undefined;
   return { ...review, isBusy, isSending, reason };
 }

@@ -1,5 +1,6 @@
 import { t } from '@/i18n';
 import { backUpTyping, closeForm, dropTyping } from '@/store/drafts.store';
+import { useSessionStore } from '@/store/session.store';
 import type { Draft } from '@/utils/drafts/draft';
 import { showToast } from '@/utils/toast';
 
@@ -15,7 +16,9 @@ export function createTypingBackup() {
 
   function enqueue(write: () => Promise<void>): Promise<void> {
     writes = writes.then(write).catch(() => {
-      if (!hasFailed) showToast(t('details.notBackedUp'), { tone: 'danger' });
+      // A write that comes after the session's end has nowhere to go, and the one before it stands.
+      if (hasFailed || !useSessionStore.getState().registration) return;
+      showToast(t('details.notBackedUp'), { tone: 'danger' });
       hasFailed = true;
     });
     return writes;

@@ -1,4 +1,9 @@
-import type { Change, HistoryEntry, ServiceConfig } from '@pindocket/contract';
+import {
+  ATTACHMENT_TYPES,
+  type Change,
+  type HistoryEntry,
+  type ServiceConfig,
+} from '@pindocket/contract';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Avatar } from '@/components/ui/Avatar';
@@ -32,6 +37,13 @@ function describeChange(change: Change, service: ServiceConfig | undefined): str
   return from ? t('details.history.change', { from, to }) : to;
 }
 
+function wordsFor({ kind, label }: HistoryEntry): { title: string; about?: string } {
+  if (kind === 'action' && label) return { title: label };
+  const type = kind === 'attachment' && ATTACHMENT_TYPES.find((known) => known === label);
+  if (type) return { title: t(`details.history.added.${type}`) };
+  return { title: t(`details.history.kinds.${kind}`), about: label };
+}
+
 interface Props {
   entry: HistoryEntry;
   service: ServiceConfig | undefined;
@@ -40,19 +52,16 @@ interface Props {
 
 export const HistoryRow = memo(function HistoryRow({ entry, service, divided }: Props) {
   const { colors } = useTheme();
-  const { kind, label } = entry;
-  const isNamed = kind === 'action' && label !== undefined;
+  const { title, about } = wordsFor(entry);
   return (
     <View style={[styles.row, divided && { borderTopWidth: 1, borderTopColor: colors.border }]}>
-      <Avatar icon={ICONS[kind]} size={38} />
+      <Avatar icon={ICONS[entry.kind]} size={38} />
       <View style={styles.words}>
-        <Typography variant="strong">
-          {isNamed ? label : t(`details.history.kinds.${kind}`)}
-        </Typography>
+        <Typography variant="strong">{title}</Typography>
         <Typography variant="small" color="muted">
           {entry.userName ?? t('details.history.system')} · {formatDateTime(entry.at)}
         </Typography>
-        {label && !isNamed ? <Typography variant="small">{label}</Typography> : null}
+        {about ? <Typography variant="small">{about}</Typography> : null}
         {entry.changes.map((change) => (
           <Typography key={change.field} variant="small" selectable>
             <Typography variant="label">{change.label}: </Typography>

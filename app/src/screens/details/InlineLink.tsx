@@ -8,7 +8,7 @@ import { Typography } from '@/components/ui/Typography';
 import type { ItemLink } from '@/hooks/details/usePageLinks';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useItemList } from '@/hooks/useItemList';
-import { spacing } from '@/theme';
+import { TOUCH_TARGET, spacing } from '@/theme';
 import { describeError } from '@/utils/describeError';
 import { newItemTitle } from '@/utils/itemWords';
 
@@ -28,6 +28,8 @@ export function InlineLink({ link }: Props) {
     ({ id }: DataItem) => navigation.push('Details', { itemId: id }),
     [navigation],
   );
+
+  if (items.length === 0 && !target.canCreate && !error) return null;
 
   function whyEmpty() {
     if (isLoading) return t('common.loading');
@@ -70,6 +72,11 @@ export function InlineLink({ link }: Props) {
 
 const styles = StyleSheet.create({
   link: { gap: spacing.sm },
-  head: { flexDirection: 'row', alignItems: 'center', marginBottom: -spacing.xs },
+  head: {
+    minHeight: TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginBottom: -spacing.xs,
+  },
   words: { flex: 1 },
 });

@@ -38,8 +38,7 @@ export function ItemPage({ service, details, loading, actionId }: Props) {
   const { form, rights } = editor;
   const actions = useItemActions(service, { ...details, rights });
   const links = usePageLinks(service, item);
-  // What an action still needs is known only once the checklist and attachments are, or cannot be.
-  useScannedAction(hasParts || error ? actionId : undefined, { service, item, actions });
+  useScannedAction(actionId, { service, item, actions, drafts: editor.drafts, refresh });
   // The top of the page paints first. A long form below it would hold that up.
   const showsForm = useDeferredValue(true, false);
 
