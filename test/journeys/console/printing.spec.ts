@@ -69,6 +69,7 @@ test('job sheets print for a whole filter, with failures, late work, the pin and
     .evaluate((path) => path.getBoundingClientRect().toJSON());
   expect((pin.x + pin.width / 2 - picture.x) / picture.width).toBeCloseTo(0.25);
   expect((pin.bottom - picture.y) / picture.height).toBeCloseTo(0.75);
+  expect(await printedPages(desk.page)).toHaveLength(2);
 });
 
 test('labels fill whole sheets of A4 and Letter, and each scans to its item', async ({

@@ -14,7 +14,7 @@ export function Brand({ installation }: Props) {
           Pindocket
         </Text>
         <Text size="xs" c="dimmed" lineClamp={1}>
-          {installation}
+          {installation !== 'Pindocket' && installation}
         </Text>
       </div>
     </Group>

@@ -13,7 +13,7 @@ interface Props {
 export function Empty({ icon: Icon, title, hint, children }: Props) {
   return (
     <EmptyState py={56} px="md" icon={<Icon aria-hidden />} title={title} description={hint}>
-      {children && <EmptyState.Actions>{children}</EmptyState.Actions>}
+      {children && <EmptyState.Actions mt="md">{children}</EmptyState.Actions>}
     </EmptyState>
   );
 }

@@ -16,6 +16,7 @@ interface Props {
 }
 
 const STEP = 0.01;
+const PLAN_HEIGHT_VH = 56;
 
 export function PinDialog({ item, onClose }: Props) {
   const { layouts } = useSession();
@@ -63,6 +64,8 @@ export function PinDialog({ item, onClose }: Props) {
           role="application"
           aria-label="The pin’s place"
           tabIndex={0}
+          mx="auto"
+          maw={`${(PLAN_HEIGHT_VH * plan.widthPx) / plan.heightPx}vh`}
           style={{ cursor: 'crosshair' }}
           onClick={drop}
           onKeyDown={nudge}
