@@ -28,7 +28,7 @@ test('gallery photos are stored upright in every EXIF orientation, and annotated
   await attachments.button('Annotate').tap();
   await attachments.mark('Arrow', 'Yellow', [0.8, 0.9], [0.6, 0.6]);
   await attachments.button('Save as new photo').tap();
-  await expect(attachments.button('Share')).toBeVisible();
+  await expect(page.getByRole('img', { name: 'Annotated photo' })).toBeVisible();
   await attachments.button('Back').tap();
 
   const photos = await Promise.all(
@@ -62,7 +62,7 @@ test('a queued photo is annotated at full size, and both outlive a restart', asy
   await attachments.button('Undo').tap();
   await attachments.mark('Circle', 'Red', [0.25, 0.75], [0.33, 0.75]);
   await attachments.button('Save as new photo').tap();
-  await expect(attachments.button('Share')).toBeVisible();
+  await expect(page.getByRole('img', { name: 'Annotated photo' })).toBeVisible();
   await site.startServer();
   await page.reload();
   await expect.poll(job.attachments).toHaveLength(2);

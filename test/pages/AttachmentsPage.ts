@@ -81,6 +81,8 @@ export class AttachmentsPage {
         to.map((end, axis) => end * part + spots[index][axis] * (1 - part));
       for (const part of [0.25, 0.5, 0.75, 1]) await touch('touchMove', between(part) as Spot);
     }
+    // A finger that lifts while moving starts a fling, and Chromium spends the next tap on ending it.
+    await this.page.waitForTimeout(150);
     await touch('touchEnd');
     await input.detach();
     await expect(surface.locator('path').first()).toBeAttached();

@@ -30,7 +30,7 @@ export function Thumbnail({ media, style }: Props) {
       {source && (
         <Image
           source={source}
-          alt=""
+          accessibilityLabel=""
           cachePolicy="memory"
           contentFit={isSignature ? 'contain' : 'cover'}
           style={[StyleSheet.absoluteFill, isSignature && styles.paper]}

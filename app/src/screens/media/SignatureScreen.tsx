@@ -21,7 +21,7 @@ import { radius, spacing, useTheme } from '@/theme';
 import { mediaColors } from '@/theme/media';
 import { showToast } from '@/utils/toast';
 
-const SIZE = { width: 1200, height: 900 };
+const SIZE = { width: 1200, height: 1000 };
 const PEN: Brush = { tool: 'pen', colour: mediaColors.ink, thickness: 9 };
 
 export function SignatureScreen({ route }: ScreenProps<'Signature'>) {
@@ -86,19 +86,21 @@ export function SignatureScreen({ route }: ScreenProps<'Signature'>) {
           autoCorrect={false}
           returnKeyType="done"
         />
-        <DrawingSurface
-          size={SIZE}
-          brush={PEN}
-          marks={marks}
-          onMark={add}
-          label={t('media.signaturePad')}
-        >
-          <View style={[styles.paper, { borderColor: colors.outline }]}>
-            <Typography variant="small" centered style={styles.line}>
-              {t('media.signHere')}
-            </Typography>
-          </View>
-        </DrawingSurface>
+        <View style={styles.pad}>
+          <DrawingSurface
+            size={SIZE}
+            brush={PEN}
+            marks={marks}
+            onMark={add}
+            label={t('media.signaturePad')}
+          >
+            <View style={[styles.paper, { borderColor: colors.outline }]}>
+              <Typography variant="small" centered style={styles.line}>
+                {t('media.signHere')}
+              </Typography>
+            </View>
+          </DrawingSurface>
+        </View>
       </View>
     </Screen>
   );
@@ -106,7 +108,8 @@ export function SignatureScreen({ route }: ScreenProps<'Signature'>) {
 
 const styles = StyleSheet.create({
   clipped: { overflow: 'hidden' },
-  form: { flex: 1, gap: spacing.md, padding: spacing.gutter },
+  form: { flex: 1, gap: spacing.gutter, padding: spacing.gutter },
+  pad: { width: '100%', aspectRatio: SIZE.width / SIZE.height },
   paper: {
     flex: 1,
     justifyContent: 'flex-end',

@@ -31,7 +31,8 @@ const button = (name: string) => screen.getByRole('button', { name });
 
 async function drawOn(name: string, distance: number) {
   const layout = { width: 360, height: 500 };
-  fireEvent(await screen.findByRole('img', { name }), 'layout', { nativeEvent: { layout } });
+  const surface = await screen.findByRole('img', { name });
+  await act(async () => fireEvent(surface, 'layout', { nativeEvent: { layout } }));
   const [from, to] = [
     { x: 90, y: 150 },
     { x: 90 + distance, y: 150 },

@@ -1,4 +1,4 @@
-import { type Mark, type Tool, isStroke, isVisible, outlineOf, tilesOf } from './marks';
+import { type Mark, type Tool, isStroke, isVisible, outlineOf } from './marks';
 
 const dragged = (tool: Tool, to = { x: 640, y: 1080 }): Mark => ({
   tool,
@@ -23,11 +23,4 @@ test('a tap is a dot with the pen, but neither a shape nor a stroke', () => {
   expect(isVisible(dragged('pen'))).toBe(true);
   expect(isVisible(dragged('circle'))).toBe(false);
   expect(isStroke(dragged('pen'))).toBe(false);
-});
-
-test('tiles overlap, cover the photo and stay within 2,048 px', () => {
-  expect(tilesOf({ width: 2560, height: 1440 })).toEqual([
-    { x: 0, y: 0, width: 2016, height: 1440 },
-    { x: 2000, y: 0, width: 560, height: 1440 },
-  ]);
 });

@@ -1,4 +1,4 @@
-import type { Point, Region, Size } from '@/components/panZoom/geometry';
+import type { Point } from '@/components/panZoom/geometry';
 
 export const TOOLS = ['pen', 'arrow', 'circle'] as const;
 export type Tool = (typeof TOOLS)[number];
@@ -58,23 +58,3 @@ export const isVisible = (mark: Mark): boolean =>
 /** Whether the finger moved, as it does not for a dot. */
 export const isStroke = ({ points, thickness }: Mark): boolean =>
   points.some((point) => distance(point, points[0]) > thickness);
-
-/** Android's picture loader halves a JPEG that is longer than 2,048 px, so a photo is drawn in parts. */
-const TILE_PX = 2000;
-const TILE_OVERLAP_PX = 16;
-
-export function tilesOf({ width, height }: Size): Region[] {
-  const spans = (edge: number) =>
-    Array.from({ length: Math.ceil(edge / TILE_PX) }, (_, index) => {
-      const start = index * TILE_PX;
-      return { start, length: Math.min(TILE_PX + TILE_OVERLAP_PX, edge - start) };
-    });
-  return spans(height).flatMap((row) =>
-    spans(width).map(({ start, length }) => ({
-      x: start,
-      y: row.start,
-      width: length,
-      height: row.length,
-    })),
-  );
-}

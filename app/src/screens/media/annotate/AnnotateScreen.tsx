@@ -1,10 +1,11 @@
+import { CommonActions } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { Image } from 'expo-image';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { DrawingSurface } from '@/components/media/drawing/DrawingSurface';
-import { type Tool, tilesOf } from '@/components/media/drawing/marks';
+import type { Tool } from '@/components/media/drawing/marks';
 import { useMarks } from '@/components/media/drawing/useMarks';
 import { useSnapshot } from '@/components/media/drawing/useSnapshot';
 import { Button } from '@/components/ui/Button';
@@ -12,8 +13,7 @@ import { ErrorState } from '@/components/ui/ErrorState';
 import { IconButton } from '@/components/ui/IconButton';
 import { Loading } from '@/components/ui/Loading';
 import { Screen } from '@/components/ui/Screen';
-import { getAdapters } from '@/device/adapters';
-import { type Picture, cropPicture, saveSnapshot } from '@/device/media/pictures';
+import { type Picture, saveSnapshot } from '@/device/media/pictures';
 import { useCaptures } from '@/hooks/useCaptures';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { usePhotoToAnnotate } from '@/hooks/usePhotoToAnnotate';
@@ -22,20 +22,12 @@ import { useTheme } from '@/theme';
 import { mediaColors } from '@/theme/media';
 import { showToast } from '@/utils/toast';
 import { BrushBar, type Ink } from './BrushBar';
+import { cutIntoTiles } from './tiles';
 
 /** A line's thickness as a part of the photo's long edge. */
 const THICKNESS = 1 / 120;
 
-async function cutIntoTiles(photo: Picture) {
-  const tiles = [];
-  for (const region of tilesOf(photo)) {
-    const { uri } = await cropPicture(photo.uri, region);
-    tiles.push({ ...region, href: await getAdapters().files.embed(uri) });
-  }
-  return tiles;
-}
-
-export function AnnotateScreen({ route }: ScreenProps<'Annotate'>) {
+export function AnnotateScreen({ navigation, route }: ScreenProps<'Annotate'>) {
   const { destination, photoId } = route.params;
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -52,10 +44,16 @@ export function AnnotateScreen({ route }: ScreenProps<'Annotate'>) {
     [tool, ink, thickness],
   );
 
+  function showInViewer(attachmentId: string) {
+    const beneath = navigation.getState().routes.at(-2);
+    if (beneath?.name !== 'Attachment') return;
+    navigation.dispatch({ ...CommonActions.setParams({ attachmentId }), source: beneath.key });
+  }
+
   const save = useMutation({
     async mutationFn(original: Picture) {
       const burnt = await snapshot({ size: original, marks, tiles: await cutIntoTiles(original) });
-      await savePhoto(await saveSnapshot(burnt, original, 'photo'), photoId);
+      showInViewer(await savePhoto(await saveSnapshot(burnt, original, 'photo'), photoId));
       showToast(t('media.annotationSaved'));
       leave();
     },
@@ -107,7 +105,7 @@ export function AnnotateScreen({ route }: ScreenProps<'Annotate'>) {
           onMark={add}
           label={t('media.photoToMark')}
         >
-          <Image source={photo.uri} alt="" cachePolicy="none" style={styles.fill} />
+          <Image source={photo.uri} accessibilityLabel="" cachePolicy="none" style={styles.fill} />
         </DrawingSurface>
       </View>
     </Screen>

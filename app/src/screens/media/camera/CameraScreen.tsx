@@ -6,6 +6,7 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Typography } from '@/components/ui/Typography';
 import { useCamera } from '@/hooks/useCamera';
@@ -86,22 +87,22 @@ export function CameraScreen({ navigation, route }: ScreenProps<'Camera'>) {
         facing={isFront ? 'front' : 'back'}
         enableTorch={isLit && isReady}
         onReadyChange={setIsReady}
-      />
+      >
+        {lastPhotoId && mode === 'picture' && (
+          <Button
+            variant="accent"
+            icon="brush-outline"
+            label={t('media.annotate')}
+            onPress={() => navigation.replace('Annotate', { destination, photoId: lastPhotoId })}
+            style={styles.offer}
+          />
+        )}
+      </Viewfinder>
       {'itemId' in destination && (
         <ModeSwitch mode={mode} disabled={!!filming || isSaving} onChange={setMode} />
       )}
       <View style={[styles.bar, styles.foot]}>
-        <View style={styles.slot}>
-          {lastPhotoId && !filming && (
-            <IconButton
-              icon="brush"
-              label={t('media.annotate')}
-              color="onAccent"
-              fill="accent"
-              onPress={() => navigation.replace('Annotate', { destination, photoId: lastPhotoId })}
-            />
-          )}
-        </View>
+        <View style={styles.slot} />
         <Shutter does={press} isBusy={isSaving} disabled={!isReady} onPress={presses[press]} />
         <IconButton
           {...ON_STAGE}
@@ -124,5 +125,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.gutter,
   },
   foot: { paddingHorizontal: spacing.xxl },
+  offer: { position: 'absolute', bottom: spacing.gutter, alignSelf: 'center' },
   slot: { width: TOUCH_TARGET },
 });

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { CameraView, type CameraViewProps } from 'expo-camera';
-import { type Ref, useEffect, useState } from 'react';
+import { type PropsWithChildren, type Ref, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { PermissionNotice } from '@/components/media/PermissionNotice';
@@ -36,7 +36,7 @@ function LiveCamera({ onReadyChange, ...camera }: Props) {
 }
 
 /** The live picture, or why there is none. Only the screen in front holds the camera. */
-export function Viewfinder(props: Props) {
+export function Viewfinder({ children, ...props }: PropsWithChildren<Props>) {
   const isFocused = useIsFocused();
   const camera = useMediaPermission('camera');
   const microphone = useMediaPermission('microphone', props.mode === 'video');
@@ -51,7 +51,12 @@ export function Viewfinder(props: Props) {
     return mayRun && <LiveCamera key={props.mode} {...props} />;
   }
 
-  return <View style={styles.window}>{content()}</View>;
+  return (
+    <View style={styles.window}>
+      {content()}
+      {children}
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({

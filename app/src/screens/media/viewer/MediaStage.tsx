@@ -39,7 +39,7 @@ export function MediaStage({ attachment }: Props) {
         <PanZoom contentSize={{ width, height }}>
           <Image
             source={source}
-            alt={titleOf(attachment)}
+            accessibilityLabel={titleOf(attachment)}
             cachePolicy="none"
             // A larger picture, from the console, would not fit in a phone's graphics memory.
             allowDownscaling={width * height > 16_000_000}
