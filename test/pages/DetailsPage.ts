@@ -11,6 +11,10 @@ export class DetailsPage {
     return this.page.getByTestId('item-heading').filter({ visible: true });
   }
 
+  get banner() {
+    return this.page.getByTestId('offline-banner').filter({ visible: true });
+  }
+
   /** A text or number field. */
   field = (label: string) => this.page.getByRole('textbox', { name: label, exact: true });
 
@@ -65,7 +69,9 @@ export class DetailsPage {
 
   async act(action: string) {
     await this.button('Actions').tap();
-    await this.sheet('Actions').getByRole('button', { name: new RegExp(`^${action}`) }).tap();
+    await this.sheet('Actions')
+      .getByRole('button', { name: new RegExp(`^${action}`) })
+      .tap();
   }
 
   async followLink(label: string) {
