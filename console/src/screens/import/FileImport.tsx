@@ -7,7 +7,7 @@ import { Pending } from '@/components/ui/Pending';
 import { Section } from '@/components/ui/Section';
 import { useImport } from '@/hooks/useImport';
 import { listAddress } from '@/utils/addresses';
-import { counted, formatValue } from '@/utils/format';
+import { counted, factLine, formatValue } from '@/utils/format';
 import { ColumnMapping } from './ColumnMapping';
 import { Counts, ExampleRows, RefusedRows } from './Outcome';
 import { ReadingOptions } from './ReadingOptions';
@@ -52,11 +52,13 @@ export function FileImport({ service, file, onFinished }: Props) {
       </Section>
     );
 
-  const writes = report.counts.created + report.counts.changed;
-  const outlook =
-    writes > 0
-      ? 'Refused rows are left out. The others go in together.'
-      : 'This file would change nothing.';
+  const { created, changed, refused } = report.counts;
+  const writes = created + changed;
+  const outlook = factLine(
+    `${formatValue(created)} to create`,
+    `${formatValue(changed)} to change`,
+    refused > 0 && `${counted(refused, 'refused row')} left out`,
+  );
   const choices = { report, options, onChange: setOptions };
   return (
     <>
