@@ -12,6 +12,9 @@ export const runInPreview = execa({
   env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1', BROWSER: 'none' },
 });
 
+/** The same in the production app's project. */
+export const runInApp = runInPreview({ cwd: folder('../../app'), env: { NODE_ENV: 'production' } });
+
 export async function buildConsole(): Promise<void> {
   await execa('vite', ['build'], {
     cwd: folder('../../console'),

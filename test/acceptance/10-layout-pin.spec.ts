@@ -1,6 +1,6 @@
+import { distanceBetween } from '@pindocket/dev/browser/touch';
 import { DetailsPage } from '../pages/DetailsPage';
 import { LayoutPage } from '../pages/LayoutPage';
-import { distanceBetween } from '../support/browser/touch';
 import { expect, test } from '../support/journey';
 
 const SPOT = { x: 0.4, y: 0.55 };

@@ -1,8 +1,9 @@
 import { INVITATION_ADDRESS } from '@pindocket/contract';
+import { runInApp } from '@pindocket/dev/tools';
 import { describe, expect, test } from 'vitest';
-import { expo } from './expo';
 
-const config = JSON.parse(await expo('config', '--type', 'introspect', '--json'));
+const { stdout } = await runInApp('expo', ['config', '--type', 'introspect', '--json']);
+const config = JSON.parse(stdout);
 const { ios, android } = config._internal.modResults;
 const [scheme] = INVITATION_ADDRESS.split(':');
 

@@ -1,5 +1,5 @@
 import { type Locator, type Page, expect } from '@playwright/test';
-import { type Point, pinch, pointIn, touch } from '../support/browser/touch';
+import { type Point, pinch, pointIn, touch } from '@pindocket/dev/browser/touch';
 
 export class LayoutPage {
   constructor(private readonly page: Page) {}

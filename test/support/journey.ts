@@ -1,5 +1,5 @@
 import { type BrowserContextOptions, type Page, test as base, expect } from '@playwright/test';
-import { DESKTOP, PHONE, chromiumOptions } from './browser/chromium';
+import { DESKTOP, PHONE, chromiumOptions } from '@pindocket/dev/browser/chromium';
 import { type Site, startDemoSite } from './browser/demoSite';
 import { appAddress, registerPhone, signInToConsole } from './browser/signIn';
 import { NO_CONNECTION, createWatchdog } from './browser/watchdog';

@@ -1,12 +1,12 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
-import { join, resolve } from 'node:path';
+import { join } from 'node:path';
+import { exportPreview, servePreview } from '@pindocket/dev/browser/preview';
 import { scratchDatabase } from '@pindocket/dev/database/databases';
 import { seedDemo } from '@pindocket/dev/demo/seedDemo';
 import { buildConsole } from '@pindocket/dev/tools';
 import { openBackend } from '@pindocket/server/openBackend';
 import { parseSettings } from '@pindocket/server/settings';
-import { servePreview } from './preview';
 
 async function seedTemplate(DATABASE_URL: string, MEDIA_DIR: string) {
   const backend = await openBackend(parseSettings({ DATABASE_URL, MEDIA_DIR }));
@@ -25,9 +25,7 @@ export default async function globalSetup() {
   };
 
   const [preview] = await Promise.all([
-    runningPreview
-      ? undefined
-      : servePreview(resolve(process.env.PREVIEW_DIR || join(scratch, 'preview'))),
+    runningPreview ? undefined : exportPreview(join(scratch, 'preview')).then(servePreview),
     buildConsole(),
     seedTemplate(template.url, media),
   ]).catch(async (error: unknown) => {
