@@ -129,7 +129,7 @@ export const DraftCard = memo(function DraftCard({ draft, isWaiting, isOnItem }:
 });
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.xs, paddingTop: 14, paddingBottom: spacing.sm },
+  card: { gap: spacing.xs, paddingVertical: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   buttons: { flexWrap: 'wrap', marginStart: -spacing.md },
   fill: { flex: 1 },
