@@ -1,5 +1,5 @@
 import { POSITIONS_PER_BATCH, routes } from '@pindocket/contract';
-import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 import { BACKENDS, startTestServer } from '../support/testServer';
 
 const MINUTE = 60_000;
@@ -50,4 +50,16 @@ describe.each(BACKENDS)('positions on %s', (kind) => {
     }
     expect(await keptFor('requester')).toEqual([]);
   });
+});
+
+test('a report that races with unregistering neither fails nor stays', async () => {
+  const server = await startTestServer('postgres');
+  onTestFinished(() => server.stop());
+  const phone = await server.phoneOf('tech7');
+  const report = () =>
+    phone.send(routes.reportPositions, { body: { positions: [{ lat: 50, lng: 0 }] } });
+  const reports = () => Array.from({ length: 10 }, report);
+  const answers = await Promise.all([...reports(), phone.send(routes.endSession), ...reports()]);
+  expect(answers.filter(({ status }) => status >= 500)).toEqual([]);
+  expect(await server.backend.stores.positions.list()).toEqual([]);
 });

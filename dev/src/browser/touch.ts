@@ -5,7 +5,7 @@ export interface Point {
   y: number;
 }
 
-const STEPS = 12;
+const STEPS = 20;
 
 /** A point given as fractions of an element, in the page's own coordinates. */
 export async function pointIn(element: Locator, { x, y }: Point): Promise<Point> {

@@ -19,6 +19,8 @@ import { TileLayer } from './TileLayer';
 import { MAX_TILE_LEVEL, TILE_POINTS } from './tiles';
 
 const WORLD_PX = TILE_POINTS * 2 ** MAX_TILE_LEVEL;
+/** Any radius will do for the layer that the pin stands in the middle of. */
+const PIN_GROUND_M = 50;
 
 /** At least one of the two is given. */
 interface Props {
@@ -51,10 +53,10 @@ export function MapView({ item, user }: Props) {
             <TileLayer tiles={tiles} />
             {user && <OwnMarker fix={user} />}
             {item && (
-              <MarkerLayer region={squareAround(item, 0)}>
+              <MarkerLayer region={squareAround(item, PIN_GROUND_M)}>
                 <Pin
-                  x={0}
-                  y={0}
+                  x={0.5}
+                  y={0.5}
                   color="accent"
                   role="img"
                   aria-label={t('place.map.itemPosition')}

@@ -14,23 +14,24 @@ interface Props {
   tiles: TileSet | null;
 }
 
-/** A square of plain ground, which its picture covers if there is one and it arrives. */
+/** A picture, or a square of plain ground. One that failed is tried again when the signal changes. */
 const MapTile = memo(function MapTile({ tiles, ...tile }: Props & Tile) {
   const { colors } = useTheme();
   const isOnline = useIsOnline();
   const [failedWhile, setFailedWhile] = useState<{ isOnline: boolean }>();
   return (
     <ScaledLayer region={regionOf(tile)} layoutWidth={TILE_POINTS}>
-      <View aria-hidden style={[styles.ground, { borderColor: colors.chipBorder }]}>
-        {tiles && failedWhile?.isOnline !== isOnline && (
-          <Image
-            alt=""
-            source={tiles.sourceOf(tile)}
-            style={styles.picture}
-            onError={() => setFailedWhile({ isOnline })}
-          />
-        )}
-      </View>
+      {tiles && failedWhile?.isOnline !== isOnline ? (
+        <Image
+          aria-hidden
+          alt=""
+          source={tiles.sourceOf(tile)}
+          style={styles.picture}
+          onError={() => setFailedWhile({ isOnline })}
+        />
+      ) : (
+        <View style={[styles.ground, { borderColor: colors.chipBorder }]} />
+      )}
     </ScaledLayer>
   );
 });
@@ -53,6 +54,6 @@ export function TileLayer({ tiles }: Props) {
 
 const styles = StyleSheet.create({
   ground: { flex: 1, borderTopWidth: 1, borderLeftWidth: 1 },
-  // Covers the ground's lines, and reaches over the seam with its neighbours.
-  picture: { position: 'absolute', top: -1.5, left: -1.5, right: -0.5, bottom: -0.5 },
+  // Reaches over the seam with its neighbours.
+  picture: { position: 'absolute', top: 0, left: 0, right: -1, bottom: -1 },
 });

@@ -1,7 +1,7 @@
+import { MAX_SCAN_LENGTH } from '@pindocket/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { MAX_SCAN_LENGTH } from '@pindocket/contract';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Screen } from '@/components/ui/Screen';
@@ -28,23 +28,23 @@ export function Scanner({ title, hint, onCode, onClose, isActive = true }: Props
   const { colors } = useTheme();
   /** Undefined while the camera is in use. */
   const [typed, setTyped] = useState<string>();
-  const { isBusy, refusal, sight, submit } = useCodeGate(async (text, signal) => {
+  const { isBusy, refusal, sight, submit, clearRefusal } = useCodeGate(async (text, signal) => {
     const outcome = await onCode(text, signal);
     if (!outcome) setTyped(undefined);
     return outcome;
   }, isActive);
   const topBar = { title: title ?? t('place.scanner.title'), back: onClose ?? false };
 
+  function switchInput() {
+    clearRefusal();
+    setTyped(typed === undefined ? '' : undefined);
+  }
+
   if (typed !== undefined) {
     const code = typed.trim();
     const buttons = (
       <ButtonRow>
-        <Button
-          grow
-          variant="outline"
-          label={t('place.scanner.useCamera')}
-          onPress={() => setTyped(undefined)}
-        />
+        <Button grow variant="outline" label={t('place.scanner.useCamera')} onPress={switchInput} />
         <Button
           grow
           label={t('place.scanner.useCode')}
@@ -78,7 +78,7 @@ export function Scanner({ title, hint, onCode, onClose, isActive = true }: Props
       variant="outline"
       icon="keypad-outline"
       label={t('place.scanner.typeCode')}
-      onPress={() => setTyped('')}
+      onPress={switchInput}
     />
   );
   return (

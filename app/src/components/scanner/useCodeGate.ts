@@ -60,5 +60,5 @@ export function useCodeGate(onCode: CodeHandler, isActive: boolean) {
     void submit(text);
   }
 
-  return { isBusy, refusal, sight, submit };
+  return { isBusy, refusal, sight, submit, clearRefusal: () => setRefusal(undefined) };
 }

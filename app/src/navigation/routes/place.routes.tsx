@@ -7,9 +7,10 @@ export type PlaceRoutes = {
   Map: { itemId: string };
 };
 
+// A drag moves the plan or the map, so on iOS only a swipe from the edge goes back.
 export const placeScreens = (
-  <>
+  <Stack.Group screenOptions={{ fullScreenGestureEnabled: false }}>
     <Stack.Screen name="Layout" component={LayoutScreen} />
     <Stack.Screen name="Map" component={MapScreen} />
-  </>
+  </Stack.Group>
 );

@@ -21,7 +21,7 @@ interface Props {
 }
 
 function hintFor({ item, rights, unsentPin }: ShownDetails) {
-  if (!rights.contribute) return 'readOnly';
+  if (!rights.contribute) return item.layoutPin ? 'readOnly' : 'unpinned';
   if (unsentPin) return unsentPin.state === 'failed' ? 'refused' : 'waiting';
   return item.layoutPin ? 'move' : 'drop';
 }
