@@ -4,7 +4,7 @@ import { HomePage } from '../pages/HomePage';
 import { ScannerPage } from '../pages/ScannerPage';
 import { expect, test } from '../support/journey';
 
-test('one label after another opens its item, with no signal too', async ({
+test('with no signal, one label after another opens its item', async ({
   openPhone,
   camera,
   setOffline,
@@ -12,13 +12,13 @@ test('one label after another opens its item, with no signal too', async ({
   const page = await openPhone('tech');
   const [details, scanner] = [new DetailsPage(page), new ScannerPage(page)];
   await expect(page.getByText(/Ready offline/)).toBeVisible();
+  await setOffline(page, true);
 
   camera.show('AHU-1');
   await new HomePage(page).openTab('Scan');
   await expect(details.heading).toContainText('Air handler 1');
   await expect(scanner.cameras).toHaveCount(0);
 
-  await setOffline(page, true);
   camera.show('UNKNOWN-9');
   await details.back();
   await expect(scanner.refusal).toContainText('only the items on this phone');
