@@ -22,8 +22,13 @@ export function itemsInMemory(open: OpenTable): ItemStore {
     find: async (service, ids) => inService(service).filter(({ id }) => ids.includes(id)),
     list: async (query, page) => selectItems(items, query, page),
     count: async (query, limit) => selectItems(items, query, { limit }).length,
-    revisions: async (query, limit) =>
-      selectItems(items, query, { limit }).map(({ sequence, revision }) => [sequence, revision]),
+    async revisions(query, limit) {
+      const newest = selectItems(items, query, { limit });
+      return {
+        sequences: Float64Array.from(newest, ({ sequence }) => sequence),
+        revisions: Float64Array.from(newest, ({ revision }) => revision),
+      };
+    },
     async nextSequences(count) {
       const last = counters.get('items') ?? 1000;
       counters.set('items', last + count);

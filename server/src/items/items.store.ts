@@ -37,6 +37,12 @@ export interface Retitling {
   title: string | null;
 }
 
+/** Newest first. Typed arrays, because each offline refresh cuts and digests up to 20,000 of them. */
+export interface Revisions {
+  sequences: Float64Array;
+  revisions: Float64Array;
+}
+
 export interface ItemStore {
   /** Deleted items too, oldest first. A lock lasts until the transaction ends. */
   find(
@@ -46,8 +52,7 @@ export interface ItemStore {
   ): Promise<DataItem[]>;
   list(query: ItemQuery, page: PageRequest): Promise<DataItem[]>;
   count(query: ItemQuery, cap: number): Promise<number>;
-  /** Newest first. */
-  revisions(query: ItemQuery, limit: number): Promise<[sequence: number, revision: number][]>;
+  revisions(query: ItemQuery, limit: number): Promise<Revisions>;
   nextSequences(count: number): Promise<number[]>;
   /** This and `update` throw an `invalid_values` problem where a tag is taken. */
   insert(service: ItemService, items: readonly DataItem[]): Promise<void>;

@@ -7,10 +7,9 @@ import {
   isPeopleField,
   toTests,
 } from '@pindocket/contract';
-import type { ItemQuery } from '../items/items.store';
+import type { ItemQuery, Revisions } from '../items/items.store';
 import { readableIn } from '../rights/access';
 import type { Actor, Work } from '../rights/actor';
-import { type Revisions, newestRevisions, without } from './revisions';
 import { shareOut } from './shareOut';
 
 type Depth = Holding['depth'];
@@ -37,6 +36,12 @@ function markedIn(actor: Actor, service: ServiceConfig, depth: Depth): ItemQuery
   return { service, anyOf };
 }
 
+function without({ sequences, revisions }: Revisions, taken: Revisions): Revisions {
+  const takenSequences = new Set<number | undefined>(taken.sequences);
+  const isFree = (_: number, index: number) => !takenSequences.has(sequences[index]);
+  return { sequences: sequences.filter(isFree), revisions: revisions.filter(isFree) };
+}
+
 /** The newest marked items of each service, up to `limit` in all with those `taken` already. */
 async function listAtDepth({ actor, stores }: Work, depth: Depth, limit: number, taken: Listing[]) {
   const marked = [...actor.services.values()]
@@ -44,7 +49,7 @@ async function listAtDepth({ actor, stores }: Work, depth: Depth, limit: number,
     .filter(({ query }) => query.anyOf.length > 0);
   const found = await Promise.all(
     marked.map(async ({ service, query }) => {
-      const all = await newestRevisions(stores, query, limit + 1);
+      const all = await stores.items.revisions(query, limit + 1);
       const held = taken.find((listing) => listing.service === service);
       return { service, ...(held ? without(all, held) : all) };
     }),

@@ -10,6 +10,7 @@ import { tagTaken } from '../tags';
 import { type Sql, inService, indexed } from './expressions';
 import { listRows } from './list';
 import { addPartition, tunePartitions } from './partitions';
+import { listRevisions } from './revisions';
 import { type ItemRow, foldedUnlessAscii, itemFrom, rowFrom } from './rows';
 import { whereFor } from './where';
 
@@ -45,12 +46,7 @@ export const itemsSql = (db: Database): ItemStore => ({
     return rows[0]?.count ?? 0;
   },
 
-  async revisions(query, limit) {
-    const { rows } = await sql<{ sequence: number; revision: number }>`
-      select sequence, revision from items where ${whereFor(query)}
-      order by sequence desc limit ${limit}`.execute(db);
-    return rows.map(({ sequence, revision }) => [sequence, revision]);
-  },
+  revisions: (query, limit) => listRevisions(db, query, limit),
 
   async nextSequences(count) {
     const { rows } = await sql<{ nextval: number }>`
