@@ -1,8 +1,11 @@
-import { configure } from '@testing-library/react-native';
+import { notifyManager } from '@tanstack/react-query';
+import { act, configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 setUpTests();
 configure({ asyncUtilTimeout: 10_000 });
+// Queries tell their screens from a timer, which no test's own `act` covers.
+notifyManager.setNotifyFunction((notify) => act(notify));
 
 // Each of these is the mock that its own library ships.
 jest.mock('@react-native-async-storage/async-storage', () =>

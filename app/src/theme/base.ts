@@ -4,7 +4,6 @@ export const radius = { field: 12, button: 14, card: 16, sheet: 26, round: 999 }
 
 /** The least width and height of anything that is tapped, for a gloved hand. */
 export const TOUCH_TARGET = 48;
-/** That of Paper's text field, which the fields that are picked match. */
 export const FIELD_HEIGHT = 56;
 
 export const fonts = {

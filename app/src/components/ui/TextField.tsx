@@ -7,7 +7,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { TextInput, type TextInputProps } from 'react-native-paper';
-import { radius, typeScale } from '@/theme';
+import { FIELD_HEIGHT, radius, typeScale } from '@/theme';
 import { type FieldAction, FieldActions, FieldNote, roomFor } from './fieldParts';
 
 interface Props extends Omit<TextInputProps, 'error' | 'label' | 'style' | 'ref'> {
@@ -29,7 +29,7 @@ export function TextField({ label, error, hint, actions = [], style, ref, ...inp
         error={Boolean(error)}
         {...input}
         ref={ref}
-        style={styles.input}
+        style={[styles.input, !input.multiline && styles.line]}
         outlineStyle={styles.outline}
         contentStyle={[{ paddingRight: roomFor(actions) }, input.multiline && styles.lines]}
       />
@@ -41,6 +41,8 @@ export function TextField({ label, error, hint, actions = [], style, ref, ...inp
 
 const styles = StyleSheet.create({
   input: { fontSize: typeScale.body.fontSize },
+  // Paper's outline starts 2 points above its input.
+  line: { height: FIELD_HEIGHT - 2 },
   lines: { minHeight: 96, maxHeight: 180 },
   outline: { borderRadius: radius.field },
 });
