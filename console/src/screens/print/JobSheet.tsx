@@ -17,7 +17,7 @@ interface Props {
   details: ItemDetails;
 }
 
-const PLAN_HEIGHT_MM = 70;
+const PLAN_HEIGHT_MM = 64;
 
 const part = (title: string, content: ReactNode, note?: string) => (
   <section>

@@ -38,7 +38,7 @@
 
   /* Keeps an ordinary job to one page. */
   @media print {
-    zoom: 0.85;
+    zoom: 0.8;
   }
 
   & h3 {
