@@ -12,7 +12,12 @@ export async function startRestoredServer(restore) {
   const database = await scratchDatabase();
   const MEDIA_DIR = await mkdtemp(join(tmpdir(), 'pindocket-restored-'));
   onTestFinished(() => Promise.all([database.drop(), rm(MEDIA_DIR, { recursive: true })]));
-  const settings = { DATABASE_URL: database.url, MEDIA_DIR, LOG_LEVEL: 'error' };
+  const settings = {
+    DATABASE_URL: database.url,
+    MEDIA_DIR,
+    DOMAIN_ID: 'plant-a',
+    LOG_LEVEL: 'error',
+  };
   await restore(settings);
 
   const backend = await openBackend(parseSettings(settings));
