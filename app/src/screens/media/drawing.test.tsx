@@ -70,6 +70,7 @@ describe('the Signature Pad', () => {
 
   test('asks before a signature is thrown away, and tells the action that there is none', async () => {
     await drawOn('Signature pad', 100);
+    await waitFor(() => expect(button('Save')).toBeEnabled());
     await userEvent.press(button('Back'));
     await userEvent.press(await screen.findByRole('button', { name: 'Discard' }));
     await waitFor(() => expect(onLeft.mock.calls).toEqual([[false]]));
