@@ -27,6 +27,7 @@ export function diskFiles(root, afterChunk = async () => {}) {
     uriOf: async (path) => (existsSync(at(path)) ? at(path) : undefined),
     move: (from, to) => adopt(at(from), to),
     remove: (path) => rm(at(path), { recursive: true, force: true }),
+    dropLeftovers: async () => undefined,
     readStart: async (path, length) => (await readFile(at(path))).subarray(0, length),
 
     async list(folder) {

@@ -6,6 +6,7 @@ import { setAudioUse } from '@/device/media/audioMode';
 import { toPhoto } from '@/device/media/pictures';
 import type { Filming } from '@/device/media/videoTools';
 import { type Destination, capturesFor } from '@/offline/media/captures';
+import { useScreenAwake } from './useScreenAwake';
 
 const WARM_UP = { tries: 50, pauseMs: 100 };
 
@@ -27,6 +28,7 @@ export function useCamera(camera: RefObject<CameraView | null>, destination: Des
   const [isSaving, setIsSaving] = useState(false);
   const [filming, setFilming] = useState<Filming>();
   const [elapsedMs, setElapsedMs] = useState(0);
+  useScreenAwake(filming !== undefined);
 
   function saving(work: Promise<string>): Promise<string> {
     setIsSaving(true);

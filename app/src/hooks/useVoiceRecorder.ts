@@ -3,6 +3,7 @@ import { RecordingPresets, useAudioRecorder, useAudioRecorderState } from 'expo-
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { setAudioUse } from '@/device/media/audioMode';
 import { showError } from '@/utils/toast';
+import { useScreenAwake } from './useScreenAwake';
 
 const SPEECH = {
   ...RecordingPresets.HIGH_QUALITY,
@@ -19,6 +20,7 @@ export function useVoiceRecorder() {
   const [isRecording, setIsRecording] = useState(false);
   const [clip, setClip] = useState<{ uri: string; durationMs: number }>();
   const isStopping = useRef(false);
+  useScreenAwake(isRecording);
 
   async function start() {
     try {

@@ -1,14 +1,24 @@
 import { useEffect } from 'react';
+import { getAdapters } from '@/device/adapters';
 import { onOwnWork } from '@/offline/items';
 import { finishInterruptedPick } from '@/offline/media/gallery';
 import { holdAttachments } from '@/offline/media/heldFiles';
 import { sweepUnsentFiles } from '@/offline/media/sweep';
 import '@/offline/media/uploads';
+import { onUnregister } from '@/store/session.store';
 import { showError } from '@/utils/toast';
+
+// The system empties the cache by itself, but only once the phone is nearly full.
+const dropLeftovers = () =>
+  getAdapters()
+    .files.dropLeftovers()
+    .catch(() => undefined);
+
+onUnregister(dropLeftovers);
 
 export function MediaListeners() {
   useEffect(() => {
-    finishInterruptedPick().catch(showError);
+    finishInterruptedPick().then(dropLeftovers, showError);
     // Where the outbox cannot be read in full, no file is known to be an orphan.
     sweepUnsentFiles().catch(() => undefined);
     return onOwnWork((work) => void holdAttachments(work));

@@ -20,6 +20,7 @@ test('the background check notifies only what is new, and fetches newly assigned
   await checkInboxInBackground();
   await checkInboxInBackground();
   expect(notifier.show.mock.calls).toMatchObject([[{ id: 'new' }]]);
+  expect(notifier.setUnread).toHaveBeenLastCalledWith(2);
   expect(refreshHeld).toHaveBeenCalledTimes(1);
 });
 

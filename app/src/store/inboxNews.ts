@@ -1,7 +1,8 @@
 import type { InboxMessage } from '@pindocket/contract';
 import { getAdapters } from '@/device/adapters';
 import { refreshHeld, refreshItem } from '@/offline/items';
-import { keepPushed, syncInbox } from './inbox.store';
+import { unreadCountOf } from '@/utils/inboxState';
+import { currentInbox, keepPushed, syncInbox } from './inbox.store';
 import { restoreSession, useSessionStore } from './session.store';
 
 // After a day in a basement, the badge tells of the rest.
@@ -27,7 +28,10 @@ export async function checkInbox(count?: number): Promise<void> {
 
 export async function checkInboxInBackground(): Promise<void> {
   await restoreSession();
-  if (useSessionStore.getState().registration) await actOn(await syncInbox());
+  if (!useSessionStore.getState().registration) return;
+  const news = await syncInbox();
+  // No listener is mounted to keep the number on the icon.
+  await Promise.all([getAdapters().notifier.setUnread(unreadCountOf(currentInbox())), actOn(news)]);
 }
 
 const arriving: InboxMessage[] = [];

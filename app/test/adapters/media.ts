@@ -29,6 +29,7 @@ function createFiles() {
         sizeBytes: SIZE_BYTES,
         savedAt: 0,
       })),
+    dropLeftovers: jest.fn(async () => {}),
     readStart: async () => new Uint8Array([0xff, 0xd8]),
     upload: jest.fn<ReturnType<FileStore['upload']>, Parameters<FileStore['upload']>>(
       (_path, _to, { signal }) =>

@@ -58,6 +58,9 @@ export const browserFiles: FileStore = {
         savedAt,
       })),
 
+  // A browser's captures are blobs, which go with the page.
+  dropLeftovers: async () => undefined,
+
   readStart: async (path, length) =>
     new Uint8Array(await (await blobAt(path)).slice(0, length).arrayBuffer()),
 

@@ -30,6 +30,8 @@ export interface FileStore {
   move(from: string, to: string): Promise<number>;
   /** Deletes a file or a folder, if it is there. */
   remove(path: string): Promise<void>;
+  /** Deletes the originals and working copies that captures have left in the cache. */
+  dropLeftovers(): Promise<void>;
   list(folder: string): Promise<StoredFile[]>;
   readStart(path: string, length: number): Promise<Uint8Array>;
   /** Rejects only where no answer came. */

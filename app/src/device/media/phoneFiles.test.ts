@@ -35,6 +35,17 @@ test('a capture moves from the cache to the documents folder, and on from there'
   expect(await phoneFiles.list('media/held')).toEqual([]);
 });
 
+test("the camera's leftovers go, and neither a saved capture nor the rest of the cache does", async () => {
+  await phoneFiles.adopt(inCache('pixels'), 'media/unsent/a.jpg');
+  const original = new File(Paths.cache, 'Camera', 'original.jpg');
+  const font = new File(Paths.cache, 'font.ttf');
+  for (const file of [original, font]) file.create({ intermediates: true });
+
+  await phoneFiles.dropLeftovers();
+  expect([original.exists, font.exists]).toEqual([false, true]);
+  expect(await phoneFiles.uriOf('media/unsent/a.jpg')).toBeDefined();
+});
+
 test('an upload is multipart, with the session and its progress', async () => {
   const upload = jest.spyOn(File.prototype, 'upload').mockImplementation(async (_, options) => {
     options?.onProgress?.({ bytesSent: 1, totalBytes: 4 });

@@ -2,6 +2,18 @@ import { Directory, File, FileMode, Paths, UploadType } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import type { FileStore } from './fileStore';
 
+/** Where Expo's camera, picker, recorder and picture tools write. None of them deletes anything. */
+const CAPTURE_FOLDERS = [
+  'Audio',
+  'Camera',
+  'ExpoAudio',
+  'ImageManipulator',
+  'ImagePicker',
+  'VideoThumbnails',
+];
+
+const entriesOf = (folder: Directory) => (folder.exists ? folder.list() : []);
+
 const fileAt = (path: string) => new File(Paths.document, path);
 
 function withItsFolder(file: File): File {
@@ -31,9 +43,14 @@ export const phoneFiles: FileStore = {
     if (exists) (isDirectory ? new Directory(Paths.document, path) : fileAt(path)).delete();
   },
 
+  async dropLeftovers() {
+    for (const name of CAPTURE_FOLDERS) {
+      for (const entry of entriesOf(new Directory(Paths.cache, name))) entry.delete();
+    }
+  },
+
   async list(path) {
-    const folder = new Directory(Paths.document, path);
-    return (folder.exists ? folder.list() : [])
+    return entriesOf(new Directory(Paths.document, path))
       .filter((entry) => entry instanceof File)
       .map((file) => ({ name: file.name, sizeBytes: file.size, savedAt: file.lastModified ?? 0 }));
   },

@@ -1,5 +1,6 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 import * as mockedAudio from 'expo-audio';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import type * as AudioMock from '../../../test/__mocks__/expo-audio';
 import { ITEM, phoneWith, pushScreen, queuedPayloads } from '../../../test/media';
 import { RecordVoiceScreen } from './RecordVoiceScreen';
@@ -35,6 +36,17 @@ test('recording stops by itself at five minutes, and the clip is kept', async ()
   await press('Save');
   await screen.findByText('Voice clip saved');
   expect(await queuedPayloads()).toMatchObject([{ durationMs: 300_000 }]);
+});
+
+test('the screen stays awake for just as long as the recording runs', async () => {
+  jest.clearAllMocks();
+  await show();
+  expect(activateKeepAwakeAsync).not.toHaveBeenCalled();
+  await press('Start recording');
+  expect(activateKeepAwakeAsync).toHaveBeenCalledTimes(1);
+  expect(deactivateKeepAwake).not.toHaveBeenCalled();
+  await press('Stop recording');
+  expect(deactivateKeepAwake).toHaveBeenCalledTimes(1);
 });
 
 test('leaving in mid-recording switches the recording mode off', async () => {
