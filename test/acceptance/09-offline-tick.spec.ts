@@ -32,13 +32,16 @@ for (const { name, minutes, pass } of MEANWHILE) {
     await expect(checklist.todo(text)).not.toBeChecked();
 
     await setOffline(page, true);
+    await expect(offline.banner).toContainText('Offline');
+    const attempts = [];
+    page.on('request', (request) => request.method() === 'PUT' && attempts.push(request.url()));
     await checklist.todo(text).click();
     await expect(checklist.todo(text)).toBeChecked();
     await expect(offline.banner).toContainText(/Offline\s*1 change waiting/);
     const tickedAt = Date.now() - minutes * MINUTE;
     await pass(page);
     await expect(offline.banner).toContainText('1 change waiting');
-    expect((await firstEntry()).done).toBe(false);
+    expect([attempts, (await firstEntry()).done]).toEqual([[], false]);
 
     await setOffline(page, false);
     await expect.poll(firstEntry).toMatchObject({ done: true, doneBy: 'tech' });

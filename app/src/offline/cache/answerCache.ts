@@ -65,5 +65,3 @@ export function createAnswerCache(folder: Folder) {
       }),
   };
 }
-
-export type AnswerCache = ReturnType<typeof createAnswerCache>;

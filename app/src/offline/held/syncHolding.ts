@@ -5,7 +5,7 @@ import type { ItemCache } from '../cache/itemCache';
 
 const REQUESTS_AT_ONCE = 3;
 
-export type Contents = NonNullable<ListedHolding['contents']>;
+type Contents = NonNullable<ListedHolding['contents']>;
 
 async function fetchEntries(holding: Holding, sequences: number[], signal: AbortSignal) {
   const { serviceId, depth, stamp } = holding;

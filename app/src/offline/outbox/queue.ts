@@ -4,7 +4,7 @@ import type { Folder } from '../storage/folder';
 import { createTurns } from '../storage/inTurn';
 import { type Unreadable, readRecords } from '../storage/storedJson';
 
-export interface QueueState {
+interface QueueState {
   /** Oldest first. */
   ops: readonly OutboxOp[];
   unreadable: readonly Unreadable[];

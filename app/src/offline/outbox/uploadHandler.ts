@@ -2,7 +2,7 @@ import type { Attachment, UploadOp } from '@pindocket/contract';
 import type { Attempt } from './runner';
 
 /** What the outbox needs done with an upload's file, which it never touches itself. */
-export interface UploadHandler {
+interface UploadHandler {
   /** Throws as `request` does. Any other error fails the upload at once, with its message. */
   send(op: UploadOp, attempt: Attempt & { ageMs: number }): Promise<Attachment>;
   /** The operation has left the outbox: confirmed as `sent`, or else discarded. */
