@@ -5,6 +5,7 @@ import {
   dayIn,
   userConfigSchema,
 } from '@pindocket/contract';
+import { lightFormat } from 'date-fns/lightFormat';
 import { useMemo } from 'react';
 import { create } from 'zustand';
 import { fetchConfig } from '@/api/session.api';
@@ -60,9 +61,18 @@ export function useConfig(): UserConfig {
 export const useService = (serviceId: string | undefined): ServiceConfig | undefined =>
   useConfigStore(({ config }) => config?.services.find(({ id }) => id === serviceId));
 
+/** Hermes knows only the zones that its system lists. For another, the phone's own day serves. */
+function todayIn(timeZone: string): string {
+  try {
+    return dayIn(timeZone);
+  } catch {
+    return lightFormat(new Date(), 'yyyy-MM-dd');
+  }
+}
+
 export const ruleContextOf = (config: UserConfig): RuleContext => ({
   userId: config.user.id,
-  today: dayIn(config.installation.timeZone),
+  today: todayIn(config.installation.timeZone),
 });
 
 export function useRuleContext(): RuleContext {
