@@ -57,8 +57,13 @@ http.interceptors.request.use((config) => {
   return config;
 });
 
-function unreachable(): UnreachableError {
-  reportReachability(false);
+/** How a call to an earlier installation fared says nothing about the present one. */
+function noteReach(connection: Connection | null, isReachable: boolean): void {
+  if (!current || connection?.origin === current.origin) reportReachability(isReachable);
+}
+
+function unreachable(connection: Connection | null): UnreachableError {
+  noteReach(connection, false);
   return new UnreachableError();
 }
 
@@ -73,13 +78,13 @@ export function readAnswer<R extends Route>(
 ): RouteAnswer<R> {
   if (status < 300) {
     const answer = route.response?.safeParse(data);
-    if (!answer?.success) throw unreachable();
-    reportReachability(true);
+    if (!answer?.success) throw unreachable(connection);
+    noteReach(connection, true);
     return answer.data as RouteAnswer<R>;
   }
   const { data: problem } = problemSchema.safeParse(data);
-  if (!problem) throw unreachable();
-  reportReachability(true);
+  if (!problem) throw unreachable(connection);
+  noteReach(connection, true);
   // A late refusal of an earlier session says nothing about the present one.
   if (status === 401 && connection === current) connection?.onSessionEnded?.();
   throw new Problem(problem.code, problem);
@@ -105,7 +110,7 @@ export async function request<R extends Route>(
     })
     .catch(() => {
       // Giving up on a request says nothing about the connection.
-      throw signal?.aborted ? new UnreachableError() : unreachable();
+      throw signal?.aborted ? new UnreachableError() : unreachable(connection);
     });
   return readAnswer(route, reply, connection);
 }

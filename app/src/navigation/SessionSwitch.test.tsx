@@ -1,6 +1,9 @@
 import { Problem, routes } from '@pindocket/contract';
 import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { outbox } from '@/offline/outbox/outbox';
+import { isOnline } from '@/store/connection.store';
+import { oweRevocation, settleRevocations } from '@/store/revocations';
+import { unregister } from '@/store/session.store';
 import { stubRoute } from '../../test/api';
 import { createAdapters } from '../../test/adapters';
 import { aConfig } from '../../test/fixtures';
@@ -82,6 +85,39 @@ test('Clear cache keeps unsent work, and Unregister warns of it and then wipes a
   await waitFor(async () => expect(await phone.storage.getAllKeys()).toEqual([]));
   expect(await phone.token.read()).toBeNull();
   expect(revoke.mock.calls[0]?.[0].headers.Authorization).toBe('Bearer token-1');
+});
+
+test('after an Unregister with no signal, the next start ends the session on the server', async () => {
+  const phone = await aRegisteredPhone();
+  await unregister();
+  await settleRevocations();
+  expect(await phone.token.read()).toBeNull();
+
+  const revoke = stubRoute(routes.endSession, () => ({ ok: true as const }));
+  await launchApp(phone);
+  await register();
+  await waitFor(async () => expect(await phone.revocations.read()).toBeNull());
+  expect(revoke.mock.calls).toMatchObject([[{ headers: { Authorization: 'Bearer token-1' } }]]);
+});
+
+test("an earlier installation's silence or refusal does nothing to the present session", async () => {
+  const phone = await aRegisteredPhone();
+  await oweRevocation({ origin: 'https://plant-b.test', token: 'token-0' });
+  await settleRevocations();
+  expect(isOnline()).toBe(true);
+  expect(await phone.revocations.read()).toContain('token-0');
+
+  stubRoute(routes.endSession, () => Promise.reject(new Problem('session_ended')));
+  await settleRevocations();
+  expect(await phone.revocations.read()).toBeNull();
+  expect(await phone.token.read()).toBe('token-1');
+});
+
+test("a list opens on a phone that does not know the installation's time zone", async () => {
+  const installation = { ...aConfig().installation, timeZone: 'Europe/Renamed' };
+  await launchApp(await aRegisteredPhone(aConfig({ installation })));
+  await fireEventAsync.press(await home());
+  expect(await screen.findByText('Custom filter')).toBeOnTheScreen();
 });
 
 test('a screen that crashes shows a way back and keeps unsent work', async () => {

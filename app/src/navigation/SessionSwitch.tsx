@@ -1,6 +1,7 @@
 import { CrashBoundary } from '@/components/CrashBoundary';
 import { useStartUp } from '@/hooks/useStartUp';
 import { InvitationListener } from '@/listeners/InvitationListener';
+import { RevocationListener } from '@/listeners/RevocationListener';
 import { FirstConfigScreen } from '@/screens/start/FirstConfigScreen';
 import { LockedScreen } from '@/screens/start/LockedScreen';
 import { useConfigStore } from '@/store/config.store';
@@ -20,6 +21,7 @@ export function SessionSwitch() {
   return (
     <CrashBoundary>
       <InvitationListener />
+      <RevocationListener />
       {isRegistered ? registered : <RegisterStack />}
     </CrashBoundary>
   );

@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 import { connectClient } from '@/api/client';
-import { revokeSession } from '@/api/session.api';
 import { forgetConfig, restoreConfig } from './config.store';
+import { oweRevocation, settleRevocations } from './revocations';
 import { type Session, readSession, removeSession, writeSession } from './storedSession';
 
 interface SessionState {
@@ -73,12 +73,10 @@ export const abandonSession = (): Promise<void> => leave();
 export async function unregister(): Promise<void> {
   const { registration } = useSessionStore.getState();
   if (!registration) return;
-  await Promise.allSettled(start(unregisterCleanups));
-  // With no signal the token is simply forgotten, and the administrator can revoke the device.
-  revokeSession({ origin: registration.origin, token: registration.sessionToken }).catch(
-    () => undefined,
-  );
+  const owing = oweRevocation({ origin: registration.origin, token: registration.sessionToken });
+  await Promise.allSettled([owing, ...start(unregisterCleanups)]);
   await leave();
+  void settleRevocations();
 }
 
 export async function clearCache(): Promise<void> {

@@ -1,14 +1,17 @@
-import type { SessionAdapters } from '@/device/session.adapters';
+import type { Secret, SessionAdapters } from '@/device/session.adapters';
 import { installationOrigin } from '@/utils/config/installationOrigin';
 
-export function createSessionAdapters(): SessionAdapters {
+function createSecret(): Secret {
   let kept: string | null = null;
   return {
-    token: {
-      read: async () => kept,
-      write: async (token) => void (kept = token),
-      remove: async () => void (kept = null),
-    },
-    originOf: installationOrigin,
+    read: async () => kept,
+    write: async (value) => void (kept = value),
+    remove: async () => void (kept = null),
   };
 }
+
+export const createSessionAdapters = (): SessionAdapters => ({
+  token: createSecret(),
+  revocations: createSecret(),
+  originOf: installationOrigin,
+});

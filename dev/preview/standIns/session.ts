@@ -1,6 +1,5 @@
-import type { SessionAdapters } from '@/device/session.adapters';
+import type { Secret, SessionAdapters } from '@/device/session.adapters';
 
-const TOKEN_KEY = 'pindocket.token';
 const API_KEY = 'pindocket.api';
 
 // One exported preview serves any server: `?api=` names it, and is remembered for reloads.
@@ -11,11 +10,14 @@ const address =
   (process.env.EXPO_PUBLIC_API_URL as string | undefined) ??
   'http://localhost:4000';
 
+const inLocalStorage = (key: string): Secret => ({
+  read: async () => localStorage.getItem(key),
+  write: async (value) => localStorage.setItem(key, value),
+  remove: async () => localStorage.removeItem(key),
+});
+
 export const sessionStandIns: SessionAdapters = {
-  token: {
-    read: async () => localStorage.getItem(TOKEN_KEY),
-    write: async (token) => localStorage.setItem(TOKEN_KEY, token),
-    remove: async () => localStorage.removeItem(TOKEN_KEY),
-  },
+  token: inLocalStorage('pindocket.token'),
+  revocations: inLocalStorage('pindocket.revocations'),
   originOf: () => new URL(address).origin,
 };

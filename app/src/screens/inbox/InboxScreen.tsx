@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { FlatList, Linking, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
@@ -7,6 +7,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { Loading } from '@/components/ui/Loading';
 import { Screen } from '@/components/ui/Screen';
+import { getAdapters } from '@/device/adapters';
 import { useInbox } from '@/hooks/useInbox';
 import { useNotificationsRefused } from '@/hooks/useNotificationsRefused';
 import { useUnreadCount } from '@/hooks/useUnreadCount';
@@ -54,7 +55,7 @@ export function InboxScreen() {
               icon="notifications-off-outline"
               title={t('talk.inbox.refused')}
               subtitle={t('talk.inbox.refusedNext')}
-              onPress={() => Linking.openSettings()}
+              onPress={() => getAdapters().openSettings()}
             />
           ) : null
         }
