@@ -1,5 +1,6 @@
 export const offline = {
   notStored: 'This could not be saved on the phone. Free some space and try again.',
+  holdsUpAction: 'A change in Unsent work must be sent or discarded first: {{message}}',
   partialList: 'Only the items on this phone are shown. There may be more once you are online.',
   banner: {
     offline: 'Offline',
@@ -58,6 +59,7 @@ export const offline = {
     retry: 'Retry',
     retryAll: 'Retry all',
     share: 'Share',
+    sharePhoto: 'Share photo {{number}}',
     discardTitle: 'Discard this change?',
     discardMessage: 'It will be removed from this phone, and cannot be brought back.',
     unreadableTitle: 'A change that cannot be read',

@@ -2,8 +2,9 @@ import type { OutboxFailure, OutboxOp } from '@pindocket/contract';
 
 export const RETRY_DELAYS_MS = [5_000, 30_000, 120_000];
 
-/** Work that keeps losing a connection which others keep, such as a file that a proxy cuts off. */
-const HOPELESS_ATTEMPTS = 12;
+const PROMPT_ATTEMPTS = 12;
+const FIRST_REST_MS = 60_000;
+const LONGEST_REST_MS = 15 * 60_000;
 
 /** The operation after a failed attempt, and how long it waits. With no wait, it has failed. */
 export function afterFailure(
@@ -19,7 +20,13 @@ export function afterFailure(
 export const wantsConnection = (op: OutboxOp): boolean =>
   op.state !== 'sending' && op.failure?.cause === 'connection';
 
-export const isHopeless = (op: OutboxOp): boolean => op.attempts >= HOPELESS_ATTEMPTS;
+/** Spares battery and data where work keeps losing a connection that others keep, as to a proxy. */
+export const restMsOf = ({ attempts }: OutboxOp): number =>
+  attempts < PROMPT_ATTEMPTS
+    ? 0
+    : Math.min(FIRST_REST_MS * 2 ** (attempts - PROMPT_ATTEMPTS), LONGEST_REST_MS);
+
+export const onceMore = (op: OutboxOp): OutboxOp => ({ ...op, state: 'pending' });
 
 export const afresh = (op: OutboxOp): OutboxOp => ({
   ...op,

@@ -3,15 +3,16 @@ import {
   type DataItem,
   type OutboxFailure,
   type OutboxOp,
-  Problem,
   type RuleContext,
   type ServiceConfig,
   type ValueChanges,
   actionOutcome,
   isInScope,
-  problemSchema,
 } from '@pindocket/contract';
 import { UnreachableError } from '@/api/client';
+import { t } from '@/i18n';
+import { ExplainedError } from '@/utils/describeError';
+import { isOvertaken } from './order';
 import type { Queue } from './queue';
 import type { Runner } from './runner';
 
@@ -40,20 +41,23 @@ export function mustPrecede(
 ) {
   const after = { ...item, ...actionOutcome(service, action, item, inputs, context) };
   const { read, contribute } = service.grants;
-  const endsAccess = ![read, contribute].every((scope) =>
-    isInScope(service, after, scope, context),
+  const endsAccess = [read, contribute].some(
+    (scope) =>
+      isInScope(service, item, scope, context) && !isInScope(service, after, scope, context),
   );
+  // A tick that was refused because the item is closed must not stand in the way of reopening it.
+  const isAwaitedTick = ({ kind, failure }: OutboxOp) =>
+    kind === 'tick' && (action.requiresChecklist || failure?.cause !== 'refused');
   return (op: OutboxOp): boolean =>
     op.itemId === item.id &&
     (endsAccess ||
-      op.kind === 'tick' ||
+      isAwaitedTick(op) ||
       (op.kind === 'upload' && op.payload.type === 'signature' && action.requiresSignature));
 }
 
-function errorOf({ cause, code, message }: OutboxFailure): Error {
+function errorOf({ cause, message }: OutboxFailure): Error {
   if (cause === 'connection') return new UnreachableError();
-  const known = problemSchema.shape.code.safeParse(code);
-  return known.success ? new Problem(known.data, { message }) : new Error(message);
+  return new ExplainedError(t('offline.holdsUpAction', { message }));
 }
 
 /** Sends the chosen operations now. Rejects as soon as one of them fails, or `signal` gives up. */
@@ -64,7 +68,7 @@ export function flush(
 ): Promise<void> {
   const ids = queue
     .ops()
-    .filter(isChosen)
+    .filter((op) => isChosen(op) && !isOvertaken(op, queue.ops()))
     .map(({ id }) => id);
   if (ids.length === 0) return Promise.resolve();
   runner.retry(isChosen);

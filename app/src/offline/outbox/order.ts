@@ -32,6 +32,10 @@ export const isReplacedBy = (earlier: OutboxOp, later: OutboxOp): boolean =>
 /** What the server turned down steps aside. What only lacks a connection keeps its place. */
 const holdsItsLane = (op: OutboxOp) => op.state !== 'failed' || op.failure?.cause === 'connection';
 
+/** A later one may have arrived while this one stood aside, and its repeat would change nothing. */
+export const isOvertaken = (op: OutboxOp, ops: readonly OutboxOp[]): boolean =>
+  !holdsItsLane(op) && ops.some((later) => isReplacedBy(op, later));
+
 /** Which of the operations, given oldest first, may start now. */
 export function readyToSend(ops: readonly OutboxOp[], isDue: (op: OutboxOp) => boolean) {
   const free = { ...SLOTS };

@@ -101,8 +101,20 @@ test('an action that ends the right to contribute waits for the photo too, with 
   expect(unsentKinds()).toEqual([]);
 });
 
-test('an action is held back by a refused tick, with the reason', async () => {
+test('a refused tick holds an action back once, with the reason, unless it needs the checklist', async () => {
   stubRoute(routes.setChecklistEntry, () => Promise.reject(new Problem('item_closed')));
   const { planned } = await aboutToComplete();
-  await expect(outbox.flushItem(planned)).rejects.toMatchObject({ code: 'item_closed' });
+  const { message } = new Problem('item_closed');
+  const strict = { ...planned, action: { ...planned.action, requiresChecklist: true } };
+  await expect(outbox.flushItem(planned)).rejects.toThrow(message);
+  await expect(outbox.flushItem(strict)).rejects.toThrow(message);
+  await outbox.flushItem(planned);
+  expect(unsentKinds()).toContain('tick');
+});
+
+test('an action does not wait for a photo whose right has gone already', async () => {
+  acceptTicks();
+  const { planned } = await aboutToComplete([]);
+  await outbox.flushItem(planned);
+  expect(unsentKinds()).toEqual(['upload']);
 });

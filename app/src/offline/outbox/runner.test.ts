@@ -96,6 +96,22 @@ test('sends what dead Wi-Fi failed once the server answers, still in order', asy
   expect([tried.slice(4), queue.ops()]).toEqual([['first', 'second'], []]);
 });
 
+test('however often the connection has failed, work sends by itself, at a slowing pace', async () => {
+  const { world, tried, queue, runner, add } = await startOutbox();
+  world.outcomeOf = () => 'connection';
+  await add('a');
+  for (let elapsed = 0; elapsed < 3_600_000; elapsed += 10_000) {
+    runner.onServerReached();
+    await wait(10_000);
+  }
+  expect(tried.length).toBeLessThan(25);
+
+  world.outcomeOf = () => 'sent';
+  runner.onServerReached();
+  await wait(15 * 60_000);
+  expect(queue.ops()).toEqual([]);
+});
+
 test('slow videos hold up nothing else, and an annotated copy waits for its original', async () => {
   const { world, tried, add } = await startOutbox();
   world.outcomeOf = () => 'hangs';
@@ -112,6 +128,18 @@ test('a failed tick cannot come back to undo a later one', async () => {
   await add('on', tick(true));
   await add('off', tick(false));
   expect(queue.ops()).toEqual([]);
+});
+
+test('nor can Retry send it behind a later one whose reply was lost', async () => {
+  const { world, tried, queue, runner, add } = await startOutbox();
+  world.outcomeOf = ({ id }) => (id === 'on' ? 'refused' : 'connection');
+  await add('on', tick(true));
+  await add('off', tick(false));
+
+  world.outcomeOf = () => 'sent';
+  runner.retry(({ id }) => id === 'on');
+  await wait(0);
+  expect([tried, queue.ops()]).toEqual([['on', 'off', 'off'], []]);
 });
 
 test('an ended session costs no attempt, and the work is there at the next start', async () => {

@@ -1,7 +1,7 @@
 import type { OutboxFailure, OutboxOp } from '@pindocket/contract';
 import { createStore } from 'zustand/vanilla';
-import { afresh, afterFailure, isHopeless, wantsConnection } from './backoff';
-import { isReplacedBy, readyToSend } from './order';
+import { afresh, afterFailure, onceMore, restMsOf, wantsConnection } from './backoff';
+import { isOvertaken, isReplacedBy, readyToSend } from './order';
 import type { Queue } from './queue';
 
 export interface Attempt {
@@ -33,6 +33,11 @@ export function createRunner(options: RunnerOptions) {
     waits.delete(id);
   }
 
+  function sendAfter(waitMs: number, op: OutboxOp) {
+    const resume = () => sendAgain(({ id }) => id === op.id, onceMore);
+    if (!waits.has(op.id) && !closed.aborted) waits.set(op.id, setTimeout(resume, waitMs));
+  }
+
   const maySend = () => !closed.aborted && !isSignedOut && hasNetwork();
 
   function sendWhatIsReady() {
@@ -47,14 +52,7 @@ export function createRunner(options: RunnerOptions) {
     if (!failure) isSignedOut = true;
     if (!failure || (failure.cause === 'connection' && !hasNetwork())) return queue.update([tried]);
     const { op, waitMs } = afterFailure(tried, failure, retryDelaysMs);
-    if (waitMs !== undefined) {
-      const resume = () =>
-        sendAgain(
-          ({ id }) => id === op.id,
-          (waiting) => waiting,
-        );
-      waits.set(op.id, setTimeout(resume, waitMs));
-    }
+    if (waitMs !== undefined) sendAfter(waitMs, op);
     queue.update([op]);
   }
 
@@ -99,15 +97,22 @@ export function createRunner(options: RunnerOptions) {
     progress,
     maySend,
     closed,
-    retry: (isChosen: (op: OutboxOp) => boolean) => sendAgain(isChosen, afresh),
+    /** In place of an overtaken tick or pin, the one that replaces it is sent. */
+    retry(isChosen: (op: OutboxOp) => boolean) {
+      const overtaken = queue.ops().filter((op) => isOvertaken(op, queue.ops()));
+      const standsIn = (op: OutboxOp) =>
+        overtaken.some((earlier) => isChosen(earlier) && isReplacedBy(earlier, op));
+      sendAgain((op) => !overtaken.includes(op) && (isChosen(op) || standsIn(op)), afresh);
+    },
     /** The phone has joined a network: what lacked a connection starts its schedule again. */
     onNetworkJoined: () => sendAgain(wantsConnection, afresh),
     /** The server answers again on the same network: what lacked a connection has one more try. */
-    onServerReached: () =>
-      sendAgain(
-        (op) => wantsConnection(op) && !isHopeless(op),
-        (op) => ({ ...op, state: 'pending' }),
-      ),
+    onServerReached() {
+      for (const op of queue.ops().filter(wantsConnection)) {
+        if (restMsOf(op) > 0) sendAfter(restMsOf(op), op);
+      }
+      sendAgain((op) => wantsConnection(op) && restMsOf(op) === 0, onceMore);
+    },
     async discard(id: string) {
       await queue.remove([id]);
       endWait(id);
