@@ -37,7 +37,11 @@ export const itemIn = (error: unknown, code: 'version_conflict' | 'key_reused') 
  */
 export function restOf(draft: Draft, written: DataItem, editable: readonly FieldDef[]): Draft {
   const wanted: ValueChanges = {};
-  for (const { key } of editable) wanted[key] = entryOf(draft, key).value;
+  // After an Overwrite, a field that differs from the base may be a colleague's edit.
+  const isAllOwn = !draft.base || written.version <= draft.base.version + 1;
+  for (const { key } of editable) {
+    if (isAllOwn || key in draft.values) wanted[key] = entryOf(draft, key).value;
+  }
   const values = changedValues(written.values, wanted);
   return {
     ...draft,

@@ -1,7 +1,7 @@
 import { ActionInputsSheet } from '@/components/actions/ActionInputsSheet';
 import { createTypingBackup } from '@/offline/drafts/typingBackup';
-import { useSessionStore } from '@/store/session.store';
 import { presentSheet } from '@/store/sheet.store';
+import { currentWorkspace } from '@/store/workspace.store';
 import type { ActionDraft } from '@/utils/drafts/draft';
 import { askToLeave } from './askToLeave';
 import type { Submission } from './submitDraft';
@@ -15,6 +15,7 @@ export async function askForInputs(
   submit: (draft: ActionDraft) => Promise<Submission>,
   submitLabel = start.action.label,
 ): Promise<Submission> {
+  const { closed } = currentWorkspace();
   const backup = createTypingBackup();
   let draft = start;
   let refusal: unknown;
@@ -37,7 +38,7 @@ export async function askForInputs(
     ));
     const submission = isSubmitted ? await submit(draft) : undefined;
     // With the session gone there is nobody to ask, and the backup becomes the draft.
-    if (!useSessionStore.getState().registration) {
+    if (closed.aborted) {
       await backup.release();
       return { end: 'stopped', draft };
     }

@@ -8,6 +8,7 @@ import { isOnline, useConnectionStore } from '@/store/connection.store';
 import { ask } from '@/store/dialog.store';
 import { keepDraft } from '@/store/drafts.store';
 import { presentSheet } from '@/store/sheet.store';
+import { currentWorkspace } from '@/store/workspace.store';
 import { isUnreachable } from '@/utils/describeError';
 import type { Draft } from '@/utils/drafts/draft';
 import { showToast } from '@/utils/toast';
@@ -77,13 +78,15 @@ async function afterFailure(unsent: Unsent): Promise<Step> {
 
 /** Sends a draft while the user watches, and asks them about whatever stands in its way. */
 export async function submitDraft(first: Draft, flushing?: FlushOptions): Promise<Submission> {
+  const { closed } = currentWorkspace();
   let step = isOnline()
     ? first
     : await offerToKeep({ draft: first, error: new UnreachableError() });
   while (!('end' in step)) {
     const outcome = await sendDraft(step, flushing);
     if ('sent' in outcome) return { end: 'sent', item: outcome.sent };
-    if (flushing?.signal?.aborted) return { end: 'stopped', draft: outcome.draft };
+    if (closed.aborted || flushing?.signal?.aborted)
+      return { end: 'stopped', draft: outcome.draft };
     step = await afterFailure(outcome);
   }
   return step;

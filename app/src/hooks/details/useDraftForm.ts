@@ -69,7 +69,12 @@ export function useDraftForm(
     isUnsaved,
     current,
     /** Counts the form as unsaved, and builds on this draft from now on. */
-    hold: setTried,
+    hold(draft: Draft) {
+      // On a newer base, fields that the user left alone would otherwise pass for their changes.
+      const isRebased = draft.kind === 'edit' && draft.base !== (tried ?? origin).base;
+      if (isRebased) reset({ entries: entriesOf(draft, fields) }, { keepDefaultValues: true });
+      setTried(draft);
+    },
     /** The draft if it is fit to send. Otherwise each fault is shown beside its field. */
     async check(): Promise<Draft | undefined> {
       await form.handleSubmit(() => undefined)();

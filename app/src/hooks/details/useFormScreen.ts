@@ -5,6 +5,7 @@ import { Keyboard } from 'react-native';
 import { discardDraft } from '@/offline/drafts/sendDraft';
 import { createTypingBackup } from '@/offline/drafts/typingBackup';
 import { findDraft } from '@/store/drafts.store';
+import { useWorkspace } from '@/store/workspace.store';
 import type { Draft } from '@/utils/drafts/draft';
 import { showError } from '@/utils/toast';
 import { useAppNavigation } from '../useAppNavigation';
@@ -18,18 +19,28 @@ export function useFormScreen(latest: Draft, fields: readonly FieldDef[]) {
   const [backup] = useState(createTypingBackup);
   const [isSaving, setIsSaving] = useState(false);
   const mayLeave = useRef(false);
+  const isOpen = useRef(true);
+  const { closed } = useWorkspace();
   const form = useDraftForm(latest, fields, (typed) => void backup.save(typed));
   const { isUnsaved } = form;
 
   useEffect(() => {
     if (!isUnsaved) void backup.drop();
   }, [isUnsaved, backup]);
-  useEffect(() => () => void backup.release(), [backup]);
+  useEffect(() => {
+    isOpen.current = true;
+    return () => {
+      isOpen.current = false;
+      void backup.release();
+    };
+  }, [backup]);
 
   /** Stores the draft, key and all, so that a kill in the middle of sending doubles nothing. */
   async function hold(draft: Draft) {
     form.hold(draft);
     await backup.save(draft);
+    // The form may have gone while it was saving, as when its item was deleted.
+    if (!isOpen.current) await backup.release();
   }
 
   async function settle() {
@@ -59,7 +70,7 @@ export function useFormScreen(latest: Draft, fields: readonly FieldDef[]) {
     else if (!isSaving) askThenLeave(navigate).catch(showError);
   });
 
-  /** `undefined` where the form has faults, and nothing was tried. */
+  /** `undefined` where the form has faults and nothing was tried, or the session has ended. */
   async function save(): Promise<Submission | undefined> {
     const draft = await form.check();
     if (!draft) return undefined;
@@ -68,6 +79,7 @@ export function useFormScreen(latest: Draft, fields: readonly FieldDef[]) {
     try {
       await hold(draft);
       const submission = await submitDraft(draft);
+      if (closed.aborted) return undefined;
       if (submission.end !== 'stopped') await settle();
       else {
         await hold(submission.draft);

@@ -3,6 +3,7 @@ import { itemIn, restOf, writeDraft } from '@/api/itemWrites.api';
 import { t } from '@/i18n';
 import { refreshConfig, useConfigStore } from '@/store/config.store';
 import { allDrafts, keepDraft, removeDraft } from '@/store/drafts.store';
+import { currentWorkspace } from '@/store/workspace.store';
 import { ExplainedError } from '@/utils/describeError';
 import type { Draft } from '@/utils/drafts/draft';
 import { joinFields } from '@/utils/drafts/entries';
@@ -32,8 +33,12 @@ async function follow(draft: Draft, written: DataItem): Promise<void> {
   }
 }
 
-/** One try, safe to repeat. Once it has arrived, the draft is gone from the phone. */
+/**
+ * One try, safe to repeat. Once it has arrived, the draft is gone from the phone. An answer that
+ * outlasts the session is left unread, since the phone may be another user's by then.
+ */
 export async function sendDraft(draft: Draft, flushing?: FlushOptions): Promise<SendOutcome> {
+  const { closed } = currentWorkspace();
   const service = useConfigStore
     .getState()
     .config?.services.find(({ id }) => id === draft.serviceId);
@@ -43,12 +48,14 @@ export async function sendDraft(draft: Draft, flushing?: FlushOptions): Promise<
       await outbox.flushItem({ service, item, action, inputs }, flushing);
     }
     const written = await writeDraft(draft);
+    if (closed.aborted) throw new Problem('session_ended');
     if ('rights' in written) rememberDetails(written);
     else rememberItem(written.item);
     await follow(draft, written.item);
     await removeDraft(draft.id);
     return { sent: written.item };
   } catch (error) {
+    if (closed.aborted) return { error, draft };
     const earlier = itemIn(error, 'key_reused');
     if (earlier) {
       rememberItem(earlier);

@@ -1,6 +1,6 @@
 import { t } from '@/i18n';
 import { backUpTyping, closeForm, dropTyping } from '@/store/drafts.store';
-import { useSessionStore } from '@/store/session.store';
+import { currentWorkspace } from '@/store/workspace.store';
 import type { Draft } from '@/utils/drafts/draft';
 import { showToast } from '@/utils/toast';
 
@@ -9,6 +9,7 @@ import { showToast } from '@/utils/toast';
  * write is under way share the next, so there is no timer for a kill to outrun.
  */
 export function createTypingBackup() {
+  const { closed } = currentWorkspace();
   let writes = Promise.resolve();
   let waiting: Draft | undefined;
   let id: string | undefined;
@@ -17,7 +18,7 @@ export function createTypingBackup() {
   function enqueue(write: () => Promise<void>): Promise<void> {
     writes = writes.then(write).catch(() => {
       // A write that comes after the session's end has nowhere to go, and the one before it stands.
-      if (hasFailed || !useSessionStore.getState().registration) return;
+      if (hasFailed || closed.aborted) return;
       showToast(t('details.notBackedUp'), { tone: 'danger' });
       hasFailed = true;
     });
@@ -37,7 +38,7 @@ export function createTypingBackup() {
     save(draft: Draft): Promise<void> {
       waiting = draft;
       return enqueue(async () => {
-        if (waiting !== draft) return;
+        if (waiting !== draft || closed.aborted) return;
         id = draft.id;
         await backUpTyping(draft);
       });
