@@ -1,5 +1,14 @@
-import { routes } from '@pindocket/contract';
-import { afterAll, afterEach, beforeAll, beforeEach, expect, test } from 'vitest';
+import { LIMITS, routes } from '@pindocket/contract';
+import {
+  afterAll,
+  afterEach,
+  beforeAll,
+  beforeEach,
+  expect,
+  onTestFinished,
+  test,
+  vi,
+} from 'vitest';
 import { listAll, storeItems } from '../support/bulk';
 import { deleteItem } from '../support/deleteItem';
 import { startFaultyLink } from '../support/faultyLink';
@@ -120,6 +129,24 @@ test('where storage runs out, own work comes first and the rest is named as cut'
 
   phone.storageBytes = Infinity;
   expect((await refresh()).holdings[1]).toMatchObject({ isCut: false, count: ASSETS });
+});
+
+test('over the limit in bytes, own work and the newest items stay, and the cut is named', async () => {
+  const limit = vi.spyOn(LIMITS, 'heldBytes', 'get').mockReturnValue(100_000);
+  onTestFinished(() => limit.mockRestore());
+  expect((await refresh()).holdings).toMatchObject([
+    { serviceId: 'jobs', isCut: false, count: 1 },
+    { serviceId: 'assets', isCut: true },
+  ]);
+  const { items } = phone.app;
+  const bytes = items.bytesIn('jobs', 'work') + items.bytesIn('assets', 'items');
+  expect(bytes).toBeGreaterThan(99_000);
+  expect(bytes).toBeLessThanOrEqual(100_000);
+
+  await restart();
+  const held = heldIds('assets');
+  expect(new Set(held)).toEqual(new Set(assets.slice(-held.length).map(({ id }) => id)));
+  expect(await refresh()).toMatchObject({ calls: ['manifest'], holdings: [{}, { isCut: true }] });
 });
 
 test('only what changed is fetched', async () => {

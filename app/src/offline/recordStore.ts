@@ -10,15 +10,19 @@ import type { Workspace } from './workspace';
 
 interface RecordsState<Value> {
   records: Record<string, Value>;
+  unreadable: readonly Unreadable[];
   isLoaded: boolean;
 }
 
 /** The registered user's own records, one key each. Like the outbox, they outlive the cache and a 401. */
 export function createRecordStore<Value>(name: string, schema: z.ZodType<Value>) {
-  const useStore = create<RecordsState<Value>>(() => ({ records: {}, isLoaded: false }));
+  const useStore = create<RecordsState<Value>>(() => ({
+    records: {},
+    unreadable: [],
+    isLoaded: false,
+  }));
   const inTurn = createTurns();
   let loaded = Promise.resolve();
-  let unreadable: Unreadable[] = [];
 
   function change(
     workspace: Workspace,
@@ -35,21 +39,25 @@ export function createRecordStore<Value>(name: string, schema: z.ZodType<Value>)
     workspace.closed.addEventListener('abort', () => useStore.setState(useStore.getInitialState()));
     const load = (failures: number) =>
       change(workspace, async (folder) => {
-        const stored = await readRecords(folder, schema, failures);
-        unreadable = stored.unreadable;
-        return { records: Object.fromEntries(stored.records), isLoaded: true };
+        const { records, unreadable } = await readRecords(folder, schema, failures);
+        return { records: Object.fromEntries(records), unreadable, isLoaded: true };
       });
     loaded = keepTrying(load, workspace.closed);
   }
 
   const putMany = async (values: Record<string, Value>) =>
     change(currentWorkspace(), async (folder) => {
+      let { unreadable } = useStore.getState();
       for (const [id, value] of Object.entries(values)) {
         const inTheWay = unreadable.find((record) => record.name === id);
-        if (inTheWay) await folder.write(`${id} (unreadable)`, inTheWay.text);
+        if (inTheWay) {
+          const aside = { ...inTheWay, name: `${id} (unreadable)` };
+          await folder.write(aside.name, aside.text);
+          unreadable = unreadable.map((record) => (record === inTheWay ? aside : record));
+        }
         await folder.write(id, JSON.stringify(value));
       }
-      return { records: { ...useStore.getState().records, ...values } };
+      return { records: { ...useStore.getState().records, ...values }, unreadable };
     }).catch(explainNotStored);
 
   follow(useWorkspaceStore.getState());
@@ -66,7 +74,8 @@ export function createRecordStore<Value>(name: string, schema: z.ZodType<Value>)
         const kept = Object.entries(useStore.getState().records).filter(
           ([id]) => !ids.includes(id),
         );
-        return { records: Object.fromEntries(kept) };
+        const unreadable = useStore.getState().unreadable.filter(({ name }) => !ids.includes(name));
+        return { records: Object.fromEntries(kept), unreadable };
       }),
   };
 }

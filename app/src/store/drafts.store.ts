@@ -6,6 +6,7 @@ import { type Draft, draftSchema } from '@/utils/drafts/draft';
 const kept = createRecordStore('drafts', draftSchema);
 /** What is being typed. Should its form end unasked, as by a kill or a 401, it becomes the draft. */
 const backups = createRecordStore('typing', draftSchema);
+export const draftRecordStores = [kept, backups];
 const openForms = new Set<string>();
 
 interface DraftsState {

@@ -1,3 +1,4 @@
+import type { FieldDef } from '@pindocket/contract';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -16,6 +17,7 @@ import { TOUCH_TARGET, spacing } from '@/theme';
 import type { Draft } from '@/utils/drafts/draft';
 import { formatValue } from '@/utils/format';
 import { newItemTitle } from '@/utils/itemWords';
+import { ShareDraft } from './ShareDraft';
 
 interface Props {
   draft: Draft;
@@ -40,6 +42,10 @@ export const DraftCard = memo(function DraftCard({ draft, isWaiting, isOnItem }:
   const entered = draft.fields.filter(
     ({ key }) => draft.kind === 'edit' || (values[key] ?? null) !== null,
   );
+  const valueOf = (field: FieldDef) =>
+    formatValue(field, values[field.key], titles[field.key]) || t('details.empty');
+  const fullName = [name, base?.id].join(' ').trim();
+  const lines = [fullName, ...entered.map((field) => `${field.label}: ${valueOf(field)}`)];
   // The action may ask for other inputs by now.
   const action =
     draft.kind === 'action' && service?.actions.find((now) => now.id === draft.action.id);
@@ -51,7 +57,7 @@ export const DraftCard = memo(function DraftCard({ draft, isWaiting, isOnItem }:
   return (
     <Card
       role="group"
-      aria-label={t('details.drafts.card', { name: [name, base?.id].join(' ').trim() })}
+      aria-label={t('details.drafts.card', { name: fullName })}
       style={styles.card}
     >
       <View style={styles.row}>
@@ -75,7 +81,7 @@ export const DraftCard = memo(function DraftCard({ draft, isWaiting, isOnItem }:
           <Typography variant="small" color="muted">
             {field.label}:{' '}
           </Typography>
-          {formatValue(field, values[field.key], titles[field.key]) || t('details.empty')}
+          {valueOf(field)}
         </Typography>
       ))}
       {photoCount > 0 && (
@@ -87,6 +93,7 @@ export const DraftCard = memo(function DraftCard({ draft, isWaiting, isOnItem }:
         </Typography>
       )}
       {review.reason && <Notice tone="danger" message={review.reason} />}
+      {review.reason && <ShareDraft draftId={id} text={lines.join('\n')} />}
       <View style={[styles.row, styles.buttons]}>
         <IconButton
           icon="trash-outline"

@@ -16,10 +16,12 @@ import { Thumbnail } from './Thumbnail';
 
 interface Props {
   draftId: string;
+  /** Android may kill the app behind the gallery, and the photos must find their draft afterwards. */
+  storeDraft: () => Promise<void>;
 }
 
 /** The photos of an item that is still being written. */
-export function DraftPhotos({ draftId }: Props) {
+export function DraftPhotos({ draftId, storeDraft }: Props) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const navigation = useAppNavigation();
@@ -80,7 +82,7 @@ export function DraftPhotos({ draftId }: Props) {
           icon="images-outline"
           label={t('media.gallery')}
           loading={gallery.isAdding}
-          onPress={gallery.pick}
+          onPress={() => storeDraft().then(gallery.pick)}
         />
       </ButtonRow>
     </Card>

@@ -30,9 +30,10 @@ export function useNewItem(service: ServiceConfig, params: MainRoutes['NewItem']
   const { form, save, isSaving, hold, settle, leave } = useFormScreen(start, fields);
 
   const hasPhotos = useDraftPhotos(start.id).length > 0;
-  const keepForPhotos = useEffectEvent(() => {
-    if (!findDraft(start.id)) void hold(form.current());
-  });
+  async function storeDraft() {
+    if (!findDraft(start.id)) await hold(form.current());
+  }
+  const keepForPhotos = useEffectEvent(() => void storeDraft());
   useEffect(() => {
     if (hasPhotos) keepForPhotos();
   }, [hasPhotos]);
@@ -62,5 +63,5 @@ export function useNewItem(service: ServiceConfig, params: MainRoutes['NewItem']
     }
   }
 
-  return { form, draftId: start.id, create, isSaving };
+  return { form, draftId: start.id, storeDraft, create, isSaving };
 }

@@ -1,9 +1,10 @@
-import { LIMITS, type UploadPayload, minutesExceeded } from '@pindocket/contract';
+import { LIMITS, Problem, type UploadPayload, minutesExceeded } from '@pindocket/contract';
 import { randomUUID } from 'expo-crypto';
 import { z } from 'zod';
 import { getAdapters } from '@/device/adapters';
 import type { Picture } from '@/device/media/pictures';
 import { t } from '@/i18n';
+import { currentWorkspace } from '@/store/workspace.store';
 import { ExplainedError } from '@/utils/describeError';
 import { explainNotStored } from '../notStored';
 import { outbox } from '../outbox/outbox';
@@ -38,16 +39,22 @@ async function keepPoster(clip: string, path: string): Promise<string> {
   return path;
 }
 
+/** Where a recording went whose record could not be written, so that saving it again finds it. */
+const unrecorded = new Map<string, string>();
+
 /** Moves the file out of the cache, which the system may empty, and only then records it. */
-async function save(destination: Destination, { uri, extension, ...described }: Capture) {
+async function store(destination: Destination, { uri, extension, ...described }: Capture) {
   const minutes = minutesExceeded(described.type, described.durationMs);
   if (minutes) throw new ExplainedError(t('media.tooLong', { minutes }));
 
   const id = randomUUID();
   const moment = outbox.captureMoment();
   const [file, poster] = [unsentPath(id, extension), unsentPath(id, 'poster.jpg')];
+  const { files } = getAdapters();
   try {
-    const sizeBytes = await getAdapters().files.adopt(uri, file);
+    const movedTo = unrecorded.get(uri);
+    const sizeBytes = await (movedTo ? files.move(movedTo, file) : files.adopt(uri, file));
+    if (described.type === 'audio') unrecorded.set(uri, file);
     if (sizeBytes > LIMITS.uploadBytes) {
       throw new ExplainedError(t('media.tooLarge', { megabytes: LIMITS.uploadBytes / 2 ** 20 }));
     }
@@ -60,9 +67,10 @@ async function save(destination: Destination, { uri, extension, ...described }: 
     if ('itemId' in destination)
       await outbox.queueUpload(destination.itemId, payload, { id, moment });
     else await draftPhotos.put(id, { id, draftId: destination.draftId, payload, moment });
+    unrecorded.delete(uri);
     return id;
   } catch (error) {
-    await removeFiles({ file, thumbFile: poster });
+    if (!unrecorded.has(uri)) await removeFiles({ file, thumbFile: poster });
     if (error instanceof ExplainedError) throw error;
     return explainNotStored(error);
   }
@@ -71,21 +79,28 @@ async function save(destination: Destination, { uri, extension, ...described }: 
 const sized = ({ uri, width, height }: Picture) => ({ uri, widthPx: width, heightPx: height });
 
 /** Each resolves with the attachment's ID, once its file and its record are safe on the phone. */
-export const capturesFor = (destination: Destination) => ({
-  savePhoto: (photo: Picture, annotatedFrom?: string) =>
-    save(destination, { ...sized(photo), type: 'photo', extension: 'jpg', annotatedFrom }),
+export function capturesFor(destination: Destination) {
+  const { closed } = currentWorkspace();
+  // What was still being prepared when its session ended must not become the next user's work.
+  const save = (capture: Capture) =>
+    closed.aborted ? Promise.reject(new Problem('session_ended')) : store(destination, capture);
 
-  saveSignature: (picture: Picture, signerName?: string) =>
-    save(destination, { ...sized(picture), type: 'signature', extension: 'png', signerName }),
+  return {
+    savePhoto: (photo: Picture, annotatedFrom?: string) =>
+      save({ ...sized(photo), type: 'photo', extension: 'jpg', annotatedFrom }),
 
-  saveVideo: (uri: string, durationMs: number) =>
-    save(destination, {
-      uri,
-      durationMs,
-      type: 'video',
-      extension: /\.mov$/i.test(uri) ? 'mov' : 'mp4',
-    }),
+    saveSignature: (picture: Picture, signerName?: string) =>
+      save({ ...sized(picture), type: 'signature', extension: 'png', signerName }),
 
-  saveVoice: (uri: string, durationMs: number) =>
-    save(destination, { uri, durationMs, type: 'audio', extension: 'm4a' }),
-});
+    saveVideo: (uri: string, durationMs: number) =>
+      save({
+        uri,
+        durationMs,
+        type: 'video',
+        extension: /\.mov$/i.test(uri) ? 'mov' : 'mp4',
+      }),
+
+    saveVoice: (uri: string, durationMs: number) =>
+      save({ uri, durationMs, type: 'audio', extension: 'm4a' }),
+  };
+}

@@ -2,6 +2,7 @@ import { momentSchema, uploadPayloadSchema } from '@pindocket/contract';
 import { z } from 'zod';
 import { outbox } from '../outbox/outbox';
 import { createRecordStore } from '../recordStore';
+import { createTurns } from '../storage/inTurn';
 import { removeFiles } from './uploads';
 
 const draftPhotoSchema = z.object({
@@ -20,10 +21,17 @@ export const photosOfDraft = (draftId: string, { records } = draftPhotos.useStor
     .filter((photo) => photo.draftId === draftId)
     .sort((a, b) => a.moment.steady - b.moment.steady);
 
+/** Preparing a gallery's photos takes seconds, in which their draft may be sent or discarded. */
+export const whileAddingPhotos = createTurns();
+
+async function allPhotosOf(draftId: string): Promise<DraftPhoto[]> {
+  await whileAddingPhotos(draftPhotos.whenLoaded);
+  return photosOfDraft(draftId);
+}
+
 /** Hands a draft's photos to the outbox with the times at which they were taken. Safe to repeat. */
 export async function queueDraftPhotos(draftId: string, itemId: string): Promise<void> {
-  await draftPhotos.whenLoaded();
-  for (const { id, payload, moment } of photosOfDraft(draftId)) {
+  for (const { id, payload, moment } of await allPhotosOf(draftId)) {
     await outbox.queueUpload(itemId, payload, { id, moment });
     await draftPhotos.remove(id);
   }
@@ -35,6 +43,5 @@ export async function removeDraftPhoto({ id, payload }: DraftPhoto): Promise<voi
 }
 
 export async function discardDraftPhotos(draftId: string): Promise<void> {
-  await draftPhotos.whenLoaded();
-  for (const photo of photosOfDraft(draftId)) await removeDraftPhoto(photo);
+  for (const photo of await allPhotosOf(draftId)) await removeDraftPhoto(photo);
 }

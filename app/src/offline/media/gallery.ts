@@ -12,6 +12,7 @@ import { ExplainedError, describeError } from '@/utils/describeError';
 import { showToast } from '@/utils/toast';
 import { createRecordStore } from '../recordStore';
 import { type Destination, capturesFor, destinationSchema } from './captures';
+import { whileAddingPhotos } from './draftPhotos';
 
 const MOST_AT_ONCE = 30;
 const OPEN = 'open';
@@ -19,8 +20,10 @@ const OPEN = 'open';
 /** What the open picker is for. Android may kill the app while the picker is in front. */
 const picks = createRecordStore('picks', destinationSchema);
 
-async function addAsset(destination: Destination, asset: ImagePickerAsset): Promise<string> {
-  const { savePhoto, saveVideo } = capturesFor(destination);
+async function addAsset(
+  { savePhoto, saveVideo }: ReturnType<typeof capturesFor>,
+  asset: ImagePickerAsset,
+): Promise<string> {
   if (asset.type === 'video') return saveVideo(asset.uri, getAdapters().video.durationMsOf(asset));
   const photo = await toPhoto(asset.uri).catch(() => {
     throw new ExplainedError(t('media.unreadablePicture'));
@@ -31,11 +34,14 @@ async function addAsset(destination: Destination, asset: ImagePickerAsset): Prom
 /** One at a time, since a decoded photo is large. A refused file does not hold back the others. */
 async function addAll(destination: Destination, assets: readonly ImagePickerAsset[]) {
   const refusals: string[] = [];
-  for (const asset of assets) {
-    await addAsset(destination, asset).catch((error: unknown) =>
-      refusals.push([asset.fileName, describeError(error)].filter(Boolean).join(': ')),
-    );
-  }
+  const captures = capturesFor(destination);
+  await whileAddingPhotos(async () => {
+    for (const asset of assets) {
+      await addAsset(captures, asset).catch((error: unknown) =>
+        refusals.push([asset.fileName, describeError(error)].filter(Boolean).join(': ')),
+      );
+    }
+  });
   const count = assets.length - refusals.length;
   if (refusals.length === 0) return showToast(t('media.added', { count }));
   const summary = assets.length > 1 ? t('media.addedSome', { count, total: assets.length }) : '';

@@ -14,9 +14,11 @@ export async function sweepUnsentFiles(): Promise<void> {
   const stored = await files.list(folder);
   await draftPhotos.whenLoaded();
   // Drafts are read first, since a photo moves from there to the outbox.
-  const drafted = Object.values(draftPhotos.useStore.getState().records);
+  const { records, unreadable } = draftPhotos.useStore.getState();
+  const drafted = Object.values(records);
   const queued = await outbox.queuedUploads();
-  if (folder !== unsentFolder()) return;
+  // A record that cannot be read may name a file too.
+  if (unreadable.length > 0 || folder !== unsentFolder()) return;
 
   const named = new Set([...drafted, ...queued].flatMap(({ payload }) => pathsIn(payload)));
   for (const { name, savedAt } of stored) {

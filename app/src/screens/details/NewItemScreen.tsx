@@ -19,7 +19,7 @@ interface Props {
 
 function NewItemForm({ service, params }: Props) {
   const { t } = useTranslation();
-  const { form, draftId, create, isSaving } = useNewItem(service, params);
+  const { form, draftId, storeDraft, create, isSaving } = useNewItem(service, params);
   return (
     <Screen
       title={newItemTitle(service)}
@@ -31,7 +31,9 @@ function NewItemForm({ service, params }: Props) {
         </ButtonRow>
       }
     >
-      {service.grants.contribute.length > 0 && <DraftPhotos draftId={draftId} />}
+      {service.grants.contribute.length > 0 && (
+        <DraftPhotos draftId={draftId} storeDraft={storeDraft} />
+      )}
       <FieldGroups form={form} isEditable={() => true} isSaving={isSaving} />
     </Screen>
   );

@@ -10,14 +10,14 @@ import { TOUCH_TARGET, spacing } from '@/theme';
 import { showError } from '@/utils/toast';
 
 interface Props {
-  id: string;
   /** The work in words, for sharing. */
   text: string;
   /** Absent for work that cannot be read. */
   op?: OutboxOp;
+  onDiscard: () => Promise<void>;
 }
 
-export function OpButtons({ id, text, op }: Props) {
+export function OpButtons({ text, op, onDiscard }: Props) {
   const { t } = useTranslation();
   const outbox = useOutbox();
   const confirm = useConfirm();
@@ -30,7 +30,7 @@ export function OpButtons({ id, text, op }: Props) {
       confirmLabel: t('common.discard'),
       destructive: true,
     });
-    if (isSure) await outbox.discard(id).catch(showError);
+    if (isSure) await onDiscard().catch(showError);
   }
 
   return (
@@ -49,7 +49,7 @@ export function OpButtons({ id, text, op }: Props) {
           variant="outline"
           style={styles.retry}
           label={t('offline.unsent.retry')}
-          onPress={() => outbox.retry(id)}
+          onPress={() => outbox.retry(op.id)}
         />
       )}
     </View>

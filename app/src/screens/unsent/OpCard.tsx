@@ -10,6 +10,7 @@ import { StatusPill } from '@/components/ui/StatusPill';
 import { Touchable } from '@/components/ui/Touchable';
 import { Typography } from '@/components/ui/Typography';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useOutbox } from '@/hooks/useOutbox';
 import { useUploadProgress } from '@/hooks/useUploadProgress';
 import { useConfig } from '@/store/config.store';
 import { TOUCH_TARGET, spacing } from '@/theme';
@@ -30,6 +31,7 @@ interface Props {
 export const OpCard = memo(function OpCard({ op }: Props) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const outbox = useOutbox();
   const progress = useUploadProgress(op.id);
   const { icon, title, content } = describeOp(op, useConfig().layouts);
   const { itemId, state, failure, moment } = op;
@@ -65,8 +67,8 @@ export const OpCard = memo(function OpCard({ op }: Props) {
         />
       )}
       <OpButtons
-        id={op.id}
         op={op}
+        onDiscard={() => outbox.discard(op.id)}
         text={[item, `${title}, ${formatDateTime(moment.shown)}`, content].join('\n')}
       />
     </Card>

@@ -3,12 +3,12 @@ import { StyleSheet } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { StatusPill } from '@/components/ui/StatusPill';
 import { Typography } from '@/components/ui/Typography';
-import type { Unreadable } from '@/offline/storage/storedJson';
+import type { UnreadableWork } from '@/hooks/useUnreadableWork';
 import { spacing } from '@/theme';
 import { OpButtons } from './OpButtons';
 
 interface Props {
-  record: Unreadable;
+  record: UnreadableWork;
 }
 
 export function UnreadableCard({ record }: Props) {
@@ -18,7 +18,7 @@ export function UnreadableCard({ record }: Props) {
       <StatusPill label={t('offline.unsent.state.failed')} tone="danger" />
       <Typography variant="strong">{t('offline.unsent.unreadableTitle')}</Typography>
       <Typography color="muted">{t('offline.unsent.unreadableMessage')}</Typography>
-      <OpButtons id={record.name} text={record.text} />
+      <OpButtons text={record.text} onDiscard={record.discard} />
     </Card>
   );
 }

@@ -10,6 +10,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Typography } from '@/components/ui/Typography';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useOutbox } from '@/hooks/useOutbox';
+import { useUnreadableWork } from '@/hooks/useUnreadableWork';
 import { useUnsentCount } from '@/hooks/useUnsentCount';
 import { useUnsentWork } from '@/hooks/useUnsentWork';
 import { spacing } from '@/theme';
@@ -21,7 +22,8 @@ export function UnsentWorkScreen() {
   const outbox = useOutbox();
   const isOnline = useIsOnline();
   const isEmpty = useUnsentCount() === 0;
-  const { ops, unreadable, isLoaded } = useUnsentWork();
+  const { ops, isLoaded } = useUnsentWork();
+  const unreadable = useUnreadableWork();
   const changes = ops.length + unreadable.length;
 
   const header = (

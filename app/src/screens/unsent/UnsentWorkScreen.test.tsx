@@ -1,0 +1,56 @@
+import { Problem, routes } from '@pindocket/contract';
+import { screen, waitFor } from '@testing-library/react-native';
+import { capturesFor } from '@/offline/media/captures';
+import { sweepUnsentFiles } from '@/offline/media/sweep';
+import { keepDraft } from '@/store/drafts.store';
+import { startNew } from '@/utils/drafts/draft';
+import { stubRoute } from '../../../test/api';
+import { press, restart } from '../../../test/details';
+import { aService } from '../../../test/fixtures';
+import { registerPhone, renderScreen } from '../../../test/render';
+import { UnsentWorkScreen } from './UnsentWorkScreen';
+
+const show = () => renderScreen('UnsentWork', UnsentWorkScreen, undefined);
+
+async function phoneWithDraft() {
+  const adapters = await registerPhone();
+  const draft = startNew('jobs', aService().fields, { values: { summary: 'Leak' }, titles: {} });
+  await keepDraft(draft);
+  const photo = { uri: 'file:///cache/leak.jpg', width: 4, height: 3 };
+  await capturesFor({ draftId: draft.id }).savePhoto(photo);
+  return adapters;
+}
+
+test.each(['drafts', 'draftPhotos'])(
+  'a record among the %s that cannot be read is listed, and keeps its file',
+  async (folder) => {
+    const adapters = await phoneWithDraft();
+    const { storage, files, shareText } = adapters;
+    const key = (await storage.getAllKeys()).find((name) => name.includes(`/${folder}/`))!;
+    await storage.setItem(key, '{"summary":"Le');
+    await restart({ adapters });
+    await sweepUnsentFiles();
+    expect(files.stored.size).toBe(1);
+
+    await show();
+    expect(await screen.findByText('A change that cannot be read')).toBeOnTheScreen();
+    await press('Share');
+    expect(shareText).toHaveBeenCalledWith('{"summary":"Le');
+    await press('Discard');
+    await screen.findByText('Discard this change?');
+    await press('Discard');
+    await waitFor(() => expect(screen.queryByText('A change that cannot be read')).toBeNull());
+    expect(await storage.getItem(key)).toBeNull();
+  },
+);
+
+test('a refused draft and its photo can be shared out', async () => {
+  const { files, shareText } = await phoneWithDraft();
+  stubRoute(routes.createItem, () => Promise.reject(new Problem('not_allowed')));
+  await show();
+  await press('Send');
+  await press('Share');
+  expect(shareText).toHaveBeenCalledWith('New job\nSummary: Leak');
+  await press('Share photo 1');
+  await waitFor(() => expect(files.share).toHaveBeenCalledTimes(1));
+});
