@@ -1,5 +1,6 @@
 import { LIMITS, pathOf, routes } from '@pindocket/contract';
 import fc from 'fast-check';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
 import writeExcelFile from 'write-excel-file/node';
 import { importForm, transferAs } from '../support/importing';
@@ -91,6 +92,59 @@ describe('a file as people save it', () => {
     expect((await transfer.preview('assets', workbook, { sheet: 'Cover' })).obstacle).toMatch(
       'No column matches',
     );
+  });
+
+  it("keeps the zeros that a cell's format adds to a text, and a number's every digit", async () => {
+    const as = (value: number, format: string) => ({ type: Number, value, format });
+    const workbook = await writeExcelFile([
+      {
+        sheet: 'Pumps & fans',
+        data: [
+          [],
+          [null, 'Name', 'Tag', 'Cost', 'Latitude', 'Longitude'],
+          [
+            null,
+            as(1.1, '0.00'),
+            as(4210, '000000'),
+            as(1250, '#,##0'),
+            as(51.5074, '0.00'),
+            as(-3, '0.00'),
+          ],
+          [null, as(2.125, '0.00'), as(42, '"AS-"0000'), as(10.956, '0.00')],
+        ],
+      },
+    ]).toBuffer();
+    await transfer.import('assets', workbook);
+    expect(await stored()).toMatchObject([
+      { values: { name: '1.10', tag: '004210', cost: 1250 }, location: { lat: 51.5074, lng: -3 } },
+      { values: { name: '2.125', tag: 'AS-0042', cost: 10.956 } },
+    ]);
+  });
+
+  it('refuses a row whose formula has no result, unless its column is skipped', async () => {
+    const rows = [
+      ['Name', 'Colour', 'Cost'],
+      ['Fan', 901, 5],
+      ['Pump', 'red', 902],
+      ['Tank', 'red', 903],
+      [901],
+    ];
+    const parts = unzipSync(await writeExcelFile(rows).toBuffer());
+    const sheet = strFromU8(parts['xl/worksheets/sheet1.xml'])
+      .replace(/(<c r="\w+")[^>]*><v>901</g, '$1 t="e"><v>#REF!<')
+      .replace(/(<c r="\w+")[^>]*><v>902</, '$1 t="e"><f>NA()</f><v>#N/A<')
+      .replace('<v>903</v>', '<f>C2*2</f><v></v>');
+    const workbook = zipSync({ ...parts, 'xl/worksheets/sheet1.xml': strToU8(sheet) });
+    const why = 'Its formula has no result. Mend it in the spreadsheet';
+    expect(reasons(await transfer.import('assets', workbook))).toEqual([
+      `3: Cost "#N/A": ${why}`,
+      `4: Cost "=C2*2": ${why}`,
+      `5: Name "#REF!": ${why}`,
+    ]);
+    expect(reasons(await transfer.import('assets', csv('Name', '#DIV/0!', "'#REF!")))).toEqual([
+      `2: Name "#DIV/0!": ${why}`,
+    ]);
+    expect(await storedValues()).toEqual([{ name: 'Fan', cost: 5 }, { name: '#REF!' }]);
   });
 
   it('reads a lone accent far down a file', async () => {

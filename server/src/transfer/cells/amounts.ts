@@ -1,5 +1,5 @@
 import { type DECIMAL_MARKS, readNumber } from '@pindocket/contract';
-import { type Cell, textOf } from './text';
+import { type Cell, textOf, unformatted } from './text';
 
 const LONGEST_NUMBER = 60;
 const CURRENCY = /^([-−(]?)\s?(?:\p{Sc}|EUR|GBP|USD|CHF)\s*|\s*(?:\p{Sc}|EUR|GBP|USD|CHF)(\)?)$/gu;
@@ -8,9 +8,10 @@ const ACCOUNTANTS_MINUS = /^\((.+)\)$|^(.+)-$/;
 
 /** The number that a cell holds, as money and accounts write it too, or `null`. */
 export function readAmount(cell: Cell, mark: (typeof DECIMAL_MARKS)[number]): number | null {
-  if (typeof cell === 'number') return cell;
-  if (cell.length > LONGEST_NUMBER) return null;
-  const text = textOf(cell)
+  const held = unformatted(cell);
+  if (typeof held === 'number') return held;
+  if (held.length > LONGEST_NUMBER) return null;
+  const text = textOf(held)
     .replace(FULL_WIDTH, (wide) => wide.normalize('NFKC'))
     .replace(CURRENCY, '$1$2')
     .replace(ACCOUNTANTS_MINUS, '-$1$2');
@@ -25,6 +26,7 @@ export function writeAmount(amount: number): string {
 
 /** Decimal degrees. They never reach a thousand, so either mark is the decimal one. */
 export function readDegrees(cell: Cell, limit: number): number | null {
-  const degrees = readAmount(textOf(cell).replace(',', '.').replace(/°$/, ''), 'point');
+  const text = textOf(unformatted(cell)).replace(',', '.').replace(/°$/, '');
+  const degrees = readAmount(text, 'point');
   return degrees !== null && Math.abs(degrees) <= limit ? degrees : null;
 }

@@ -1,5 +1,5 @@
 import { type DATE_ORDERS, foldText, isDay, shiftDay } from '@pindocket/contract';
-import { type Cell, textOf } from './text';
+import { type Cell, textOf, unformatted } from './text';
 
 type DateOrder = (typeof DATE_ORDERS)[number];
 
@@ -35,7 +35,7 @@ function dayOf(year = '', month = '', date = ''): string | null {
 
 /** The day that a cell names, or `null`. A timestamp gives the day as written, whatever its zone. */
 export function readDay(cell: Cell, order: DateOrder): string | null {
-  const written = textOf(cell);
+  const written = textOf(unformatted(cell));
   if (written.length > LONGEST_DATE) return null;
   const text = foldText(written).replace(/\s+/g, ' ').replace(TIME, '');
   if (isDay(text)) return text;

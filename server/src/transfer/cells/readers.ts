@@ -7,7 +7,7 @@ import {
 import { type Resolve, nameKey } from '../lookups';
 import { LATITUDE, isCoordinate } from '../targets';
 import { readDegrees } from './amounts';
-import { type Cell, isNoFigure, textOf } from './text';
+import { type Cell, isFailedFormula, isNoFigure, textOf, unformatted } from './text';
 
 /** A cell's value, which is `null` for none, or why it has none. */
 type Reading = { value: FieldValue | null } | { fault: string };
@@ -17,9 +17,12 @@ const YES = /^(yes|y|true|t|1|x|✓|oui|vrai|ja|wahr|s[ií]|verdadero)$/i;
 const NO = /^(no|n|false|f|0|non|faux|nein|nee|falsch|falso)$/i;
 const SHORTENED_NUMBER = /^\d([.,]\d+)?E\+\d\d$/;
 
+const FAILED_FORMULA = { fault: 'Its formula has no result. Mend it in the spreadsheet' };
+
 const orFault =
   (read: (cell: Cell) => FieldValue | null | undefined, fault: string): Reader =>
   (cell) => {
+    if (isFailedFormula(cell)) return FAILED_FORMULA;
     const value = read(cell) ?? null;
     return value !== null || isNoFigure(cell) ? { value } : { fault };
   };
@@ -27,6 +30,7 @@ const orFault =
 const textReader =
   (field: FieldDef): Reader =>
   (cell) => {
+    if (isFailedFormula(cell)) return FAILED_FORMULA;
     if (SHORTENED_NUMBER.test(String(cell))) {
       return { fault: 'A spreadsheet has dropped digits from this. Format its column as text' };
     }
@@ -44,8 +48,10 @@ function choiceReader(field: FieldDef): Reader {
   return orFault((cell) => choose(textOf(cell)), describeValueFault(field, 'not_option'));
 }
 
-const readYesOrNo = (cell: Cell) =>
-  YES.test(String(cell)) || (NO.test(String(cell)) ? false : null);
+function readYesOrNo(cell: Cell) {
+  const text = String(unformatted(cell));
+  return YES.test(text) || (NO.test(text) ? false : null);
+}
 
 export const lookupReader =
   (resolve: Resolve): Reader =>

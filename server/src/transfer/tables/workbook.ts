@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { Worker } from 'node:worker_threads';
 import { Problem } from '@pindocket/contract';
-import type { Cell } from '../cells/text';
+import { type Cell, SheetCell } from '../cells/text';
 import { BATCH_ROWS, type Row, type Table } from './table';
 
 const MOST_HEAP_MB = 512;
@@ -28,10 +28,16 @@ async function unpack(bytes: Buffer): Promise<PackedSheet[]> {
   return sheets;
 }
 
+const revived = (cell: Cell): Cell =>
+  typeof cell === 'object' ? new SheetCell(cell.text, cell.value) : cell;
+
 function* rowsOf({ batches }: PackedSheet): Generator<Row[]> {
   let line = 0;
   for (const batch of batches) {
-    yield (JSON.parse(batch) as Cell[][]).map((cells) => ({ line: ++line, cells }));
+    yield (JSON.parse(batch) as Cell[][]).map((cells) => ({
+      line: ++line,
+      cells: cells.map(revived),
+    }));
   }
 }
 
