@@ -3,6 +3,7 @@ import pg from 'pg';
 const stateOf = (error: unknown) => (error instanceof pg.DatabaseError ? (error.code ?? '') : '');
 
 export const isUniqueViolation = (error: unknown): boolean => stateOf(error) === '23505';
+export const isLockTimeout = (error: unknown): boolean => stateOf(error) === '55P03';
 export const isDeadlock = (error: unknown): boolean => stateOf(error) === '40P01';
 
 export function isDatabaseUnreachable(error: Error & { code?: string }): boolean {

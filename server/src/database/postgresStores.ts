@@ -14,6 +14,7 @@ import type { Stores } from '../stores';
 import { NO_TRANSACTION, commitHooks } from './commitHooks';
 import { isDeadlock } from './failures';
 import type { Database } from './tables';
+import { turnTaker } from './takeTurns';
 
 const tablesOn = (db: Database) => ({
   configuration: configurationSql(db),
@@ -30,24 +31,27 @@ const tablesOn = (db: Database) => ({
 
 export function postgresStores(db: Database, queue: JobQueue): Stores {
   const signals = newSignals();
+  const takeTurn = turnTaker();
 
-  async function transact<Result>(work: (stores: Stores) => Promise<Result>) {
-    const { hooks, runLastSteps, runEffects } = commitHooks();
-    const result = await db.transaction().execute(async (transaction) => {
-      const stores: Stores = {
-        ...tablesOn(transaction),
-        ...hooks,
-        signals,
-        jobs: queue.storeOn(transaction, hooks),
-        transaction: (inner) => inner(stores),
-      };
-      const answer = await work(stores);
-      await runLastSteps();
-      return answer;
+  const transact = <Result>(work: (stores: Stores) => Promise<Result>) =>
+    takeTurn(async (begin) => {
+      const { hooks, runLastSteps, runEffects } = commitHooks();
+      const result = await db.transaction().execute(async (transaction) => {
+        await begin(transaction);
+        const stores: Stores = {
+          ...tablesOn(transaction),
+          ...hooks,
+          signals,
+          jobs: queue.storeOn(transaction, hooks),
+          transaction: (inner) => inner(stores),
+        };
+        const answer = await work(stores);
+        await runLastSteps();
+        return answer;
+      });
+      runEffects();
+      return result;
     });
-    runEffects();
-    return result;
-  }
 
   return {
     ...tablesOn(db),
