@@ -23,6 +23,12 @@ describe.each(BACKENDS)('lists on %s', (kind) => {
   });
   afterAll(() => server.stop());
 
+  test('a blank parameter counts as none', async () => {
+    expect(await jobTitles({ search: '', filter: '', cursor: '', limit: '' })).toEqual(
+      await jobTitles(),
+    );
+  });
+
   test.each([
     ['Échangeur', ['Échangeur 2']],
     ['échangeur', ['Échangeur 2']],

@@ -42,6 +42,10 @@ function schemaOf({ summary, params, query, body, response }: Route) {
   };
 }
 
+/** A client may send every parameter, as in `?search=&cursor=`, and fill only some. */
+const withoutBlanks = (query: object) =>
+  Object.fromEntries(Object.entries(query).filter(([, value]) => value !== ''));
+
 export async function createApi(app: FastifyInstance, backend: Backend): Promise<Api> {
   const { stores } = backend;
   const installations = cacheInstallation(stores);
@@ -72,6 +76,7 @@ export async function createApi(app: FastifyInstance, backend: Backend): Promise
         // Before the body is read, so a stranger's upload costs nothing.
         async onRequest(request, reply) {
           reply.header('cache-control', 'no-store').header('x-content-type-options', 'nosniff');
+          if (route.query) request.query = withoutBlanks(request.query as object);
           if (route.access === 'public') return;
           const caller = await authenticate(request, route.access, stores, installations);
           request.setDecorator('caller', caller);
