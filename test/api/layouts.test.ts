@@ -72,6 +72,24 @@ describe.each(BACKENDS)('plans on %s', (kind) => {
     expect((await tech.details(job.id)).item.layoutPin).toBeUndefined();
   });
 
+  test('a closed item keeps a pin dropped earlier as late, and refuses a new one until reopened', async () => {
+    await aPlan('loft');
+    const job = await tech.create('jobs', { summary: 'Tank' });
+    const closed = (await tech.act(job, 'close', { reason: 'Done' })).body.item;
+    expect((await pin(tech, job, 'loft', { ageMs: 600_000 })).status).toBe(200);
+    expect((await pin(tech, job, 'loft', { x: 0.9 })).body.code).toBe('item_closed');
+    expect((await tech.details(job.id)).item.layoutPin).toEqual({
+      layoutId: 'loft',
+      x: 0.25,
+      y: 0.75,
+    });
+    const { entries } = await tech.ok(routes.getHistory, { params: { id: job.id } });
+    expect(entries[0]).toMatchObject({ kind: 'pin', label: 'loft (late)' });
+
+    await tech.act(closed, 'reopen');
+    expect((await pin(tech, job, 'loft', { x: 0.9 })).status).toBe(200);
+  });
+
   test('a plan lists only the pins of items that the user may read', async () => {
     await Promise.all([aPlan('ward'), aPlan('cellar')]);
     const [pump, safe, gone, boiler] = await storeItems(server, 'assets', [

@@ -6,17 +6,17 @@ import {
   planPinSchema,
   positionReportSchema,
 } from '../model/layout';
-import { keySchema, nameSchema, okSchema, referenceSchema } from '../model/primitives';
+import { ageSchema, keySchema, nameSchema, okSchema, referenceSchema } from '../model/primitives';
 import { defineRoutes, idParams } from './route';
 
 export const placeRoutes = defineRoutes({
   setPin: {
     method: 'PUT',
     path: '/items/:id/pin',
-    summary: 'Pins the item on a plan',
+    summary: 'Pins the item on a plan. A closed item takes only a pin dropped before it closed',
     access: 'member',
     params: idParams,
-    body: layoutPinSchema,
+    body: layoutPinSchema.extend({ ageMs: ageSchema.optional() }),
     response: z.object({ item: dataItemSchema }),
   },
   listPins: {

@@ -6,7 +6,12 @@ import {
   type routes,
 } from '@pindocket/contract';
 import { changesBetween } from '../history/changes';
-import { openForContribution, recordContribution, timesOf } from '../parts/contributions';
+import {
+  checkMadeWhileOpen,
+  openForContribution,
+  recordContribution,
+  timesOf,
+} from '../parts/contributions';
 import type { Work } from '../rights/actor';
 
 type Input = ParsedInput<typeof routes.setChecklistEntry>;
@@ -62,8 +67,7 @@ export async function setChecklistEntry(
   if (changes.length === 0 && (!before.done || before.doneBy === userId)) return before;
 
   const { receivedAt, capturedAt } = timesOf(ageMs);
-  const { closedAt } = opened.item;
-  if (closedAt && capturedAt >= closedAt) throw new Problem('item_closed');
+  checkMadeWhileOpen(opened.item, capturedAt);
   if (isSuperseded(stored.internal, capturedAt, userId)) {
     // A failure that a colleague's later pass replaced still belongs in the record.
     await recordContribution(work, opened, {
@@ -81,7 +85,7 @@ export async function setChecklistEntry(
     doneByName: answer.done ? actor.installation.nameOf(userId) : undefined,
     doneAt: answer.done ? capturedAt : undefined,
     receivedAt,
-    late: !!closedAt,
+    late: !!opened.item.closedAt,
   };
   const internal = { changedAt: capturedAt, changedBy: userId };
   await stores.parts.put('checklist', [{ record: entry, internal }]);

@@ -10,17 +10,23 @@ import {
 } from '@pindocket/contract';
 import { presentItem } from '../items/presentItems';
 import { updateItem } from '../items/updateItems';
-import { openForContribution } from '../parts/contributions';
+import { checkMadeWhileOpen, openForContribution, timesOf } from '../parts/contributions';
 import { readableIn } from '../rights/access';
 import type { Actor, Work } from '../rights/actor';
 import { findPlan, openPlan } from './findPlan';
 
-export async function setPin(work: Work, itemId: string, layoutPin: LayoutPin): Promise<DataItem> {
+export async function setPin(
+  work: Work,
+  itemId: string,
+  { ageMs, ...layoutPin }: LayoutPin & { ageMs?: number },
+): Promise<DataItem> {
   const { service, item } = await openForContribution(work, itemId, 'update');
   const plan = findPlan(work.actor.installation, layoutPin.layoutId);
   if (!plan) throw Problem.inFields('invalid_values', { layoutId: 'There is no such plan' });
+  checkMadeWhileOpen(item, timesOf(ageMs).capturedAt);
+  const label = item.closedAt ? `${plan.name} (late)` : plan.name;
   const edit = { item, set: { layoutPin } };
-  const pinned = await updateItem(work, service, edit, { kind: 'pin', label: plan.name });
+  const pinned = await updateItem(work, service, edit, { kind: 'pin', label });
   return presentItem(work, service, pinned);
 }
 

@@ -1,4 +1,4 @@
-import { type HistoryEntry, Problem } from '@pindocket/contract';
+import { type DataItem, type HistoryEntry, Problem } from '@pindocket/contract';
 import type { StoredChange } from '../history/history.store';
 import { type OpenItem, openItem } from '../rights/access';
 import type { Work } from '../rights/actor';
@@ -20,6 +20,11 @@ export function timesOf(ageMs = 0, now = Date.now()): { receivedAt: string; capt
     receivedAt: new Date(now).toISOString(),
     capturedAt: new Date(now - ageMs).toISOString(),
   };
+}
+
+/** A closed item's record changes only by work that was done before it closed. */
+export function checkMadeWhileOpen({ closedAt }: DataItem, capturedAt: string): void {
+  if (closedAt && capturedAt >= closedAt) throw new Problem('item_closed');
 }
 
 /** Raises the item's revision and writes the history entry for a part that was just stored. */

@@ -28,6 +28,7 @@ export const place = {
     refused: 'The pin was not sent. See Unsent work',
     readOnly: 'Tap a grey pin to open its item',
     unpinned: 'This item has no pin',
+    closed: 'This item is closed. Reopen it to change its pin',
     saved: 'Pin saved',
     manyPins: 'Only {{limit}} of the pins on this plan are shown.',
     discardTitle: 'Discard the new pin?',

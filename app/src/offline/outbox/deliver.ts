@@ -54,7 +54,7 @@ export function createDelivery(items: ItemCache, clock: SteadyClock) {
         return items.confirm({ part: 'checklist', record });
       }
       case 'pin': {
-        const input = { params, body: op.payload, idempotencyKey: id, signal };
+        const input = { params, body: { ...op.payload, ageMs }, idempotencyKey: id, signal };
         const { item } = await request(routes.setPin, input);
         return items.learn([{ item }], { askedAt: items.now(), mayBeOld: true });
       }

@@ -123,3 +123,10 @@ test('an installation with no plans says whom to ask', async () => {
   await open(anItem());
   expect(await screen.findByText(/Ask your administrator to upload/)).toBeOnTheScreen();
 });
+
+test('the pin of a closed item cannot be moved', async () => {
+  await registerPhone({ config });
+  await open(anItem({ layoutPin: fan.layoutPin, closedAt: '2026-03-01T10:00:00.000Z' }));
+  await screen.findByText('This item is closed. Reopen it to change its pin');
+  expect(screen.queryByRole('button', { name: 'Save' })).toBeNull();
+});

@@ -23,12 +23,14 @@ interface Props {
 function hintFor({ item, rights, unsentPin }: ShownDetails) {
   if (!rights.contribute) return item.layoutPin ? 'readOnly' : 'unpinned';
   if (unsentPin) return unsentPin.state === 'failed' ? 'refused' : 'waiting';
+  if (item.closedAt) return 'closed';
   return item.layoutPin ? 'move' : 'drop';
 }
 
 export function PinEditor({ details }: Props) {
   const { t } = useTranslation();
   const { item, rights } = details;
+  const mayPin = rights.contribute && !item.closedAt;
   const { layouts } = useConfig();
   const sheet = useSheet();
   const openingId = useOpeningPlan(item);
@@ -89,7 +91,7 @@ export function PinEditor({ details }: Props) {
           <Typography aria-live="polite" variant="small" color="muted" style={styles.hint}>
             {t(`place.layout.${isDraftHere ? 'unsaved' : hintFor(details)}`)}
           </Typography>
-          {rights.contribute && (
+          {mayPin && (
             <Button
               label={t('common.save')}
               disabled={!isDraftHere}
@@ -105,7 +107,7 @@ export function PinEditor({ details }: Props) {
         plan={plan}
         itemId={item.id}
         ownPin={pin?.layoutId === plan.id ? pin : undefined}
-        onDrop={rights.contribute ? (point) => drop({ layoutId: plan.id, ...point }) : undefined}
+        onDrop={mayPin ? (point) => drop({ layoutId: plan.id, ...point }) : undefined}
       />
     </Screen>
   );
