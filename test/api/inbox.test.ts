@@ -6,6 +6,7 @@ import { insertItems } from '@pindocket/server/items/insertItems';
 import { smtpMail } from '@pindocket/server/messaging/mail';
 import { systemActor } from '@pindocket/server/rights/actor';
 import { afterAll, afterEach, beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
+import { storeItems } from '../support/bulk';
 import { site } from '../support/site';
 import { BACKENDS, startTestServer } from '../support/testServer';
 
@@ -145,8 +146,9 @@ describe.each(BACKENDS)('the inbox on %s', (kind) => {
 
   test('an urgent rule reaches its role in the inbox and by SMS, or by mail without a number', async () => {
     const calm = await requester.create('jobs', { summary: 'Squeak' });
-    const job = await requester.create('jobs', { summary: 'Flood', urgent: true });
-    expect(await titlesAbout(mate, job)).toEqual([`${job.id} raised`]);
+    const [{ id: asset }] = await storeItems(server, 'assets', [{ name: 'Sump pump' }]);
+    const job = await requester.create('jobs', { summary: 'Flood', urgent: true, asset });
+    expect(await titlesAbout(mate, job)).toEqual([`Urgent: ${job.id} raised`]);
     expect(await about(mate, calm)).toEqual([]);
     await expect
       .poll(
@@ -157,6 +159,7 @@ describe.each(BACKENDS)('the inbox on %s', (kind) => {
         { timeout: 20_000 },
       )
       .toEqual(['+447700900107', 'mate@plant-a.example']);
+    for (const { text } of lettersAbout(job)) expect(text).toContain('Flood\nSump pump');
   });
 
   test('with the mail server down the save succeeds, and the mail goes once it is back', async () => {

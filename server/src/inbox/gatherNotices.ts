@@ -2,8 +2,8 @@ import type { Channel } from '../messaging/sendToUser';
 import type { Work } from '../rights/actor';
 import type { Stores } from '../stores';
 import type { Notice } from './audience';
-import { type Outgoing, deliver } from './deliver';
-import { wordMany, wordOne } from './wording';
+import { type Outgoing, type Wording, deliver } from './deliver';
+import { asUrgent, wordMany, wordOne } from './wording';
 
 const MOST_SENT_SINGLY = 3;
 
@@ -16,18 +16,20 @@ interface Pile {
 
 const pilesByTransaction = new WeakMap<Stores, Map<string, Pile>>();
 
+const outgoing = (userId: string, wording: Wording, urgent: Set<Channel>): Outgoing => ({
+  userId,
+  wording: urgent.size > 0 ? asUrgent(wording) : wording,
+  urgent: [...urgent],
+});
+
 function messagesFor({ actor }: Work, { first, count, urgent }: Pile): Outgoing[] {
   const [{ userId, happening, item }] = first;
   const service = actor.installation.service(item.serviceId);
   if (service && count > first.length) {
     const items = first.map((notice) => notice.item);
-    return [{ userId, wording: wordMany(happening, service, items, count), urgent: [...urgent] }];
+    return [outgoing(userId, wordMany(happening, service, items, count), urgent)];
   }
-  return first.map((notice) => ({
-    userId,
-    wording: wordOne(happening, notice.item),
-    urgent: [...notice.urgent],
-  }));
+  return first.map((notice) => outgoing(userId, wordOne(happening, notice.item), notice.urgent));
 }
 
 /** Holds notices until the transaction ends, so that a round or an import sends each person one message. */

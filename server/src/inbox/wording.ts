@@ -46,3 +46,8 @@ export const wordMany = (
   body: `${firstItems.map(({ id }) => id).join(', ')} and ${count - firstItems.length} more`,
   serviceId: service.id,
 });
+
+export const asUrgent = (wording: Wording): Wording => ({
+  ...wording,
+  title: `Urgent: ${wording.title}`,
+});
