@@ -5,7 +5,9 @@ import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { StatusPill, toneOf } from '@/components/ui/StatusPill';
 import { Typography } from '@/components/ui/Typography';
+import { t } from '@/i18n';
 import { useRuleContext, useService } from '@/store/config.store';
+import { useItemDrafts } from '@/store/drafts.store';
 import { spacing } from '@/theme';
 import { formatNearDay, formatValue } from '@/utils/format';
 
@@ -30,6 +32,14 @@ function summarise(item: DataItem, service: ServiceConfig | undefined, today: st
   return { corner, subtitle: parts.join(' · ') };
 }
 
+/** Tells a job that was finished with no signal from one that is still to do. */
+function DraftPill({ itemId }: { itemId: string }) {
+  const last = useItemDrafts(itemId).at(-1);
+  if (!last) return null;
+  const name = last.kind === 'action' ? last.action.label : t('details.drafts.changes');
+  return <StatusPill label={t('details.drafts.card', { name })} tone="warning" />;
+}
+
 interface Props {
   item: DataItem;
   onPress: (item: DataItem) => void;
@@ -42,6 +52,7 @@ export const ItemCard = memo(function ItemCard({ item, onPress }: Props) {
     <Card testID={`item-${item.id}`} onPress={() => onPress(item)} style={styles.card}>
       <View style={styles.head}>
         <StatusPill label={item.status} tone={toneOf(service, item.status)} />
+        <DraftPill itemId={item.id} />
         <Typography variant="small" color="muted" numberOfLines={1} style={styles.corner}>
           {corner}
         </Typography>
@@ -64,11 +75,10 @@ const styles = StyleSheet.create({
   head: {
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'space-between',
     gap: spacing.sm,
     marginBottom: spacing.sm,
   },
-  corner: { flexShrink: 1 },
+  corner: { flex: 1, textAlign: 'right' },
   foot: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginTop: 2 },
   subtitle: { flex: 1 },
 });
