@@ -100,6 +100,8 @@ export const serviceDefSchema = z.strictObject({
   /** A new item takes the first template whose conditions it meets. */
   checklists: z.array(checklistTemplateSchema).max(100).default([]),
   keepOffline: z.boolean().default(false),
+  /** The form of a new item takes photos, which follow once the item is saved. */
+  photosOnCreate: z.boolean().default(false),
   /** Lookup fields that lend their target's position to an item with none, in order. */
   positionFrom: z.array(keySchema).max(5).default([]),
   /** The job that a failed check offers. */

@@ -67,6 +67,11 @@ export function GeneralTab({ bind }: TabProps) {
         description="For lists that people look things up in with no signal. To keep only some, mark a preset."
         bind={bind.at('keepOffline')}
       />
+      <CheckField
+        label="Take photos with a new item"
+        description="So that a fault is reported with its photo. Otherwise photos are added after saving."
+        bind={bind.at('photosOnCreate')}
+      />
     </Section>
   );
 }

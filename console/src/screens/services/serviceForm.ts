@@ -32,6 +32,7 @@ export const BLANK_SERVICE: ServiceDef = {
   pageLinks: [],
   checklists: [],
   keepOffline: false,
+  photosOnCreate: false,
   positionFrom: [],
   notifications: [],
 };
