@@ -1,6 +1,4 @@
-import { SCHEDULE_UNITS, type Schedule, routes } from '@pindocket/contract';
-import { useQuery } from '@tanstack/react-query';
-import { routeQuery } from '@/api/queryClient';
+import { SCHEDULE_UNITS, type Schedule } from '@pindocket/contract';
 import { EntryPage } from '@/components/configuration/EntryPage';
 import { CheckField } from '@/components/form/CheckField';
 import { ConditionsEditor } from '@/components/form/ConditionsEditor';
@@ -11,10 +9,9 @@ import { NumberField } from '@/components/form/NumberField';
 import { Row } from '@/components/form/Row';
 import { SelectField } from '@/components/form/SelectField';
 import { Section } from '@/components/ui/Section';
-import { StatusPill } from '@/components/ui/StatusPill';
 import { useConfiguration } from '@/hooks/useConfiguration';
-import { formatTotal } from '@/utils/format';
 import { namedOptions, plainOptions } from '@/utils/options';
+import { MatchCount } from './MatchCount';
 
 const BLANK: Schedule = {
   id: '',
@@ -27,16 +24,6 @@ const BLANK: Schedule = {
   unit: 'months',
   startsOn: '',
 };
-
-function MatchCount({ schedule }: { schedule: Schedule }) {
-  const { data } = useQuery(
-    routeQuery(routes.countItems, {
-      params: { id: schedule.sourceServiceId },
-      query: { filter: JSON.stringify(schedule.conditions) },
-    }),
-  );
-  return data && <StatusPill tone="info">{`Matches ${formatTotal(data.count)} today`}</StatusPill>;
-}
 
 export function ScheduleScreen() {
   const { services, timeZone } = useConfiguration();
@@ -69,7 +56,10 @@ export function ScheduleScreen() {
                 bind={bind.at('enabled')}
               />
             </Section>
-            <Section title="For each item" action={source && <MatchCount schedule={bind.value} />}>
+            <Section
+              title="For each item"
+              action={source && <MatchCount service={source} conditions={bind.value.conditions} />}
+            >
               <SelectField
                 label="In"
                 required
