@@ -1,10 +1,11 @@
-import type { DataItem } from '@pindocket/contract';
+import { type DataItem, fillValues } from '@pindocket/contract';
 import { addAttachment } from '@pindocket/server/attachments/addAttachment';
 import { setChecklistEntry } from '@pindocket/server/checklist/setChecklistEntry';
 import { postComment } from '@pindocket/server/comments/postComment';
 import { forwardItem } from '@pindocket/server/inbox/forwardItem';
 import { sendAnnouncement } from '@pindocket/server/inbox/sendAnnouncement';
 import { withStaging } from '@pindocket/server/media/staging';
+import { openService } from '@pindocket/server/rights/access';
 import type { Work } from '@pindocket/server/rights/actor';
 import { drawSignature, drawWornBelt } from './drawEvidence';
 
@@ -17,6 +18,9 @@ export interface Stage {
 type UploadFields = Parameters<typeof addAttachment>[2]['fields'];
 
 const workerOn = (stage: Stage, { values }: DataItem) => stage.as(String(values.assignee));
+
+const checklistOf = async ({ stores }: Work, { id }: DataItem) =>
+  (await stores.parts.ofItems([id])).get(id)?.checklist ?? [];
 
 const attach = (stage: Stage, item: DataItem, fields: UploadFields, bytes: Buffer) =>
   withStaging(stage.mediaDir, async (staging) =>
@@ -31,11 +35,27 @@ const attach = (stage: Stage, item: DataItem, fields: UploadFields, bytes: Buffe
 /** Has the item's assignee tick or pass the first entries of its checklist. */
 export async function workThrough(stage: Stage, item: DataItem, count = Infinity): Promise<void> {
   const work = workerOn(stage, item);
-  const entries = (await work.stores.parts.ofItems([item.id])).get(item.id)?.checklist ?? [];
+  const entries = await checklistOf(work, item);
   for (const { id, kind } of entries.slice(0, count)) {
     const result = kind === 'result' ? 'pass' : undefined;
     await setChecklistEntry(work, { id: item.id, entryId: id }, { done: true, result });
   }
+}
+
+/** Has the assignee fail one check, and gives the remedial job that the service then offers. */
+export async function failCheck(stage: Stage, item: DataItem, place: number, note: string) {
+  const work = workerOn(stage, item);
+  const entry = (await checklistOf(work, item))[place];
+  const template = work.actor.services.get(item.serviceId)?.remedial;
+  if (!entry || !template) throw new Error(`${item.id} has no check that offers a remedial job`);
+  await setChecklistEntry(
+    work,
+    { id: item.id, entryId: entry.id },
+    { done: true, result: 'fail', note },
+  );
+  const { fields } = openService(work.actor, template.serviceId);
+  const check = { text: entry.text, note };
+  return { values: fillValues(fields, template.values, { ...work.actor, item, check }) };
 }
 
 export async function signOff(stage: Stage, items: readonly DataItem[]): Promise<void> {

@@ -7,7 +7,7 @@ import { updateItems } from '@pindocket/server/items/updateItems';
 import { savePlan } from '@pindocket/server/layouts/plans';
 import { openService } from '@pindocket/server/rights/access';
 import { actorFor } from '@pindocket/server/rights/actor';
-import { type Stage, playMorning, signOff, workThrough } from './activity';
+import { type Stage, failCheck, playMorning, signOff, workThrough } from './activity';
 import { FLOORS } from './campus';
 import { demoConfiguration } from './configuration';
 import { drawPlan } from './drawPlan';
@@ -54,7 +54,12 @@ async function populate(stage: Stage): Promise<void> {
   for (const reporter of ['duty', 'requester']) {
     await addItems(stage, 'requests', requests(idOf, reporter), reporter);
   }
-  await addItems(stage, 'inspections', inspections(idOf, today));
+  const checks = await addItems(stage, 'inspections', inspections(idOf, today));
+  for (const boiler of checks.filter(({ values }) => values.asset === idOf('BLR-1'))) {
+    await workThrough(stage, boiler, 2);
+    const remedial = await failCheck(stage, boiler, 2, 'The gauge reads 0.6 bar when cold.');
+    await addItems(stage, 'work-orders', [remedial], 'inspector');
+  }
   const jobs = workOrders(idOf, today);
   // Raised by those who did them, the finished jobs send nobody an assignment.
   for (const job of jobs.filter(({ values }) => values.completedOn)) {
