@@ -49,19 +49,20 @@ async function tunePartition(db: Database, service: ServiceDef) {
   }
 }
 
-/** One server at a time brings every partition's indexes into line with the stored configuration. */
-export const tunePartitions = (pool: Database): Promise<void> =>
-  pool.connection().execute(async (db) => {
-    // Waiting inside PostgreSQL would hold a snapshot, which the other server's build waits for in turn.
-    while (
-      (await sql`select where pg_try_advisory_lock(${TUNING_LOCK})`.execute(db)).rows.length === 0
-    ) {
-      await setTimeout(200);
-    }
-    try {
-      const { configuration } = await configurationSql(db).load();
-      for (const service of configuration.services) await tunePartition(db, service);
-    } finally {
-      await sql`select pg_advisory_unlock(${TUNING_LOCK})`.execute(db);
-    }
-  });
+async function tuneUnlessBusy(db: Database): Promise<boolean> {
+  const lock = await sql`select where pg_try_advisory_lock(${TUNING_LOCK})`.execute(db);
+  if (lock.rows.length === 0) return false;
+  try {
+    const { configuration } = await configurationSql(db).load();
+    for (const service of configuration.services) await tunePartition(db, service);
+    return true;
+  } finally {
+    await sql`select pg_advisory_unlock(${TUNING_LOCK})`.execute(db);
+  }
+}
+
+/** One caller at a time brings every partition's indexes into line with the stored configuration. */
+export async function tunePartitions(pool: Database): Promise<void> {
+  // Waiting inside PostgreSQL would hold a connection, and a snapshot that the other's build waits for.
+  while (!(await pool.connection().execute(tuneUnlessBusy))) await setTimeout(200);
+}
