@@ -18,8 +18,8 @@ export function ItemPartFallback({ title, state: { isUnavailable, error, refresh
       {isUnavailable ? (
         <EmptyState
           icon="eye-off-outline"
-          title={t('talk.unavailable')}
-          message={t('talk.unavailableWhy')}
+          title={t('details.unavailable')}
+          message={t('details.unavailableHint')}
         />
       ) : error ? (
         <ErrorState error={error} onRetry={refresh} />

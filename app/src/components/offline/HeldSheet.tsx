@@ -39,7 +39,7 @@ export function HeldSheet() {
     >
       {services.map(({ service, count, ownCount, isCut }) => (
         <View key={service.id} role="group" aria-label={service.name} style={styles.row}>
-          <Avatar icon={serviceIcon(service.icon)} />
+          <Avatar square size={42} icon={serviceIcon(service.icon)} />
           <View style={styles.words}>
             <Typography variant="strong">{service.name}</Typography>
             <Typography variant="small" color="muted">

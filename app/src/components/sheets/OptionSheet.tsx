@@ -1,3 +1,4 @@
+import { Avatar } from '@/components/ui/Avatar';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { useTheme } from '@/theme';
@@ -23,7 +24,8 @@ export function OptionSheet<Value>({ title, options, selected, onPick }: Props<V
           aria-checked={isChoice ? value === selected : undefined}
           title={label}
           subtitle={hint}
-          icon={icon}
+          divided={index > 0}
+          leading={icon && <Avatar square size={42} icon={icon} />}
           trailing={value === selected ? <Icon name="checkmark" /> : null}
           style={value === selected && { backgroundColor: colors.highlight }}
           onPress={() => onPick(value)}

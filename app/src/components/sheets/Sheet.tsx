@@ -106,7 +106,9 @@ export function Sheet({ title, subtitle, children, footer, tall, flush }: Props)
             {children}
           </ScrollView>
         )}
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {footer ? (
+          <View style={[styles.footer, { borderTopColor: colors.border }]}>{footer}</View>
+        ) : null}
       </Animated.View>
     </KeyboardAvoidingView>
   );
@@ -130,7 +132,7 @@ const styles = StyleSheet.create({
   footer: {
     gap: spacing.sm,
     paddingHorizontal: spacing.gutter,
-    paddingTop: spacing.xs,
-    paddingBottom: spacing.gutter,
+    paddingVertical: spacing.md,
+    borderTopWidth: 1,
   },
 });

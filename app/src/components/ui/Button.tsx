@@ -76,7 +76,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.button,
   },
   plain: { minHeight: TOUCH_TARGET, paddingHorizontal: spacing.md },
-  grow: { flex: 1 },
+  grow: { flex: 1, alignSelf: 'stretch' },
   disabled: { opacity: 0.45 },
   label: { flexShrink: 1 },
 });

@@ -28,6 +28,7 @@ interface Props extends Partial<TopBarProps> {
 
 export function Screen({
   title,
+  subtitle,
   back,
   actions,
   children,
@@ -69,7 +70,9 @@ export function Screen({
           backgroundColor: colors[title === undefined ? ground : 'surface'],
         }}
       />
-      {title !== undefined && <TopBar title={title} back={back} actions={actions} />}
+      {title !== undefined && (
+        <TopBar title={title} subtitle={subtitle} back={back} actions={actions} />
+      )}
       {banner && bannerNode}
       {scroll ? (
         <>

@@ -29,6 +29,7 @@ function ToastCard({
       role="status"
       style={[
         styles.card,
+        !action && styles.passive,
         {
           backgroundColor: tone === 'danger' ? colors.dangerStrong : colors.primary,
           boxShadow: shadows.raised,
@@ -67,7 +68,8 @@ export function ToastHost() {
 
 const styles = StyleSheet.create({
   card: {
-    maxWidth: '92%',
+    alignSelf: 'stretch',
+    marginHorizontal: spacing.sm,
     minHeight: TOUCH_TARGET,
     flexDirection: 'row',
     alignItems: 'center',
@@ -75,6 +77,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     borderRadius: radius.button,
   },
+  // A toast lies over the offline banner, which is often the next thing to tap.
+  passive: { pointerEvents: 'none' },
   action: { minHeight: TOUCH_TARGET, justifyContent: 'center', paddingHorizontal: spacing.sm },
-  message: { flexShrink: 1, paddingVertical: spacing.sm, paddingEnd: spacing.xs },
+  message: { flex: 1, paddingVertical: spacing.sm, paddingEnd: spacing.xs },
 });

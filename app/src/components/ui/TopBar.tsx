@@ -6,15 +6,19 @@ import { TOUCH_TARGET, spacing, useTheme } from '@/theme';
 import { IconButton } from './IconButton';
 import { Typography } from './Typography';
 
+const ONE_LINE = { centered: true, numberOfLines: 1, maxFontSizeMultiplier: 1.4 };
+
 export interface TopBarProps {
   title: string;
+  /** Names the item that a screen belongs to. */
+  subtitle?: string;
   /** `false` on a tab. A function replaces going back. */
   back?: boolean | (() => void);
   /** `IconButton`s at the far end. */
   actions?: ReactNode;
 }
 
-export function TopBar({ title, back = true, actions }: TopBarProps) {
+export function TopBar({ title, subtitle, back = true, actions }: TopBarProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const navigation = useNavigation();
@@ -31,15 +35,16 @@ export function TopBar({ title, back = true, actions }: TopBarProps) {
           />
         )}
       </View>
-      <Typography
-        role="heading"
-        variant="heading"
-        numberOfLines={1}
-        maxFontSizeMultiplier={1.4}
-        style={styles.title}
-      >
-        {title}
-      </Typography>
+      <View style={styles.titles}>
+        <Typography role="heading" variant="heading" {...ONE_LINE}>
+          {title}
+        </Typography>
+        {subtitle ? (
+          <Typography variant="caption" color="muted" {...ONE_LINE}>
+            {subtitle}
+          </Typography>
+        ) : null}
+      </View>
       <View style={[styles.side, styles.end]}>{actions}</View>
     </View>
   );
@@ -55,5 +60,5 @@ const styles = StyleSheet.create({
   },
   side: { flexGrow: 1, flexBasis: 0, minWidth: TOUCH_TARGET, flexDirection: 'row' },
   end: { justifyContent: 'flex-end' },
-  title: { flexShrink: 1 },
+  titles: { flexShrink: 1 },
 });

@@ -5,7 +5,7 @@ export const settings = {
   registered: 'Registered',
   thisPhone: 'This phone',
   unsent: 'Unsent work',
-  allSent: 'Everything has been sent',
+  allSent: 'Everything is sent',
   waiting: '{{count}} waiting',
   clearCache: 'Clear cache',
   clearCacheHint: 'Frees space. Unsent work is kept.',
@@ -14,7 +14,7 @@ export const settings = {
     'Lists and items are removed from this phone and fetched again when there is a connection. Unsent work, drafts and saved filters are kept.',
   cacheCleared: 'Cache cleared',
   unregister: 'Unregister',
-  unregisterHint: 'Removes your work from this phone.',
+  unregisterHint: 'Signs you out and erases what this app keeps.',
   unregisterTitle: 'Unregister this device?',
   unregisterMessage:
     'Everything that Pindocket keeps on this phone is erased. To use it again, you need a new code from your administrator.',

@@ -1,6 +1,4 @@
 export const talk = {
-  unavailable: 'Item unavailable',
-  unavailableWhy: 'It was deleted, or you may no longer see it.',
   waiting: 'Waiting to send',
   notSent: 'Not sent',
   sent: 'Sent',
@@ -46,13 +44,13 @@ export const talk = {
     emptyNext: 'Whoever is assigned to this item, or works on it, appears here.',
   },
   forward: {
-    title: 'Forward {{id}}',
+    title: 'Forward',
     search: 'Search people',
     onTeam: 'On the team',
     nobody: 'Nobody found',
     nobodyNext: 'Try another name.',
     message: 'Message',
-    change: 'Change',
+    change: 'Choose someone else',
     sending: 'Forwarding to {{name}}',
     queued: 'It will go to {{name}} when you are back online',
   },

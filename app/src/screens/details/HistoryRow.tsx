@@ -38,7 +38,7 @@ function describeChange(change: Change, service: ServiceConfig | undefined): str
 }
 
 function wordsFor({ kind, label }: HistoryEntry): { title: string; about?: string } {
-  if (kind === 'action' && label) return { title: label };
+  if ((kind === 'action' || kind === 'checklist') && label) return { title: label };
   const type = kind === 'attachment' && ATTACHMENT_TYPES.find((known) => known === label);
   if (type) return { title: t(`details.history.added.${type}`) };
   return { title: t(`details.history.kinds.${kind}`), about: label };
@@ -58,9 +58,6 @@ export const HistoryRow = memo(function HistoryRow({ entry, service, divided }: 
       <Avatar icon={ICONS[entry.kind]} size={38} />
       <View style={styles.words}>
         <Typography variant="strong">{title}</Typography>
-        <Typography variant="small" color="muted">
-          {entry.userName ?? t('details.history.system')} · {formatDateTime(entry.at)}
-        </Typography>
         {about ? <Typography variant="small">{about}</Typography> : null}
         {entry.changes.map((change) => (
           <Typography key={change.field} variant="small" selectable>
@@ -68,6 +65,9 @@ export const HistoryRow = memo(function HistoryRow({ entry, service, divided }: 
             {describeChange(change, service)}
           </Typography>
         ))}
+        <Typography variant="small" color="muted">
+          {entry.userName ?? t('details.history.system')} · {formatDateTime(entry.at)}
+        </Typography>
       </View>
     </View>
   );

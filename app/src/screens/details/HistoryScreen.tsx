@@ -34,6 +34,7 @@ export function HistoryScreen({ route }: ScreenProps<'History'>) {
   return (
     <Screen
       title={t('details.history.title')}
+      subtitle={itemId}
       scroll
       refresh={{ isRefreshing, onRefresh: refresh }}
       actions={

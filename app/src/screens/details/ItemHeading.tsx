@@ -7,6 +7,9 @@ import { spacing } from '@/theme';
 import { formatWhen } from '@/utils/format';
 import { describeItem } from '@/utils/itemWords';
 
+/** A longer title is set smaller, so that all of it shows and the next to-do stays in view. */
+const SHORT_TITLE = 50;
+
 interface Props {
   service: ServiceConfig;
   item: DataItem;
@@ -22,7 +25,12 @@ export function ItemHeading({ service, item }: Props) {
           {t('details.updated', { when: formatWhen(item.updatedAt) })}
         </Typography>
       </View>
-      <Typography role="heading" variant="title" numberOfLines={4} selectable>
+      <Typography
+        role="heading"
+        variant={item.title.length > SHORT_TITLE ? 'heading' : 'title'}
+        numberOfLines={6}
+        selectable
+      >
         {item.title}
       </Typography>
       <Typography variant="small" color="muted" numberOfLines={2} style={styles.about}>
@@ -35,6 +43,7 @@ export function ItemHeading({ service, item }: Props) {
 const styles = StyleSheet.create({
   state: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: spacing.sm,

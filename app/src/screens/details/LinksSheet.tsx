@@ -17,7 +17,7 @@ interface Props {
   onChoose: (destination: Destination) => void;
 }
 
-/** The configured page links, then the items that this one's lookups point at. */
+/** The items that this one's lookups point at, then the configured page links. */
 export function LinksSheet({ service, item, links, onChoose }: Props) {
   const { t } = useTranslation();
   const { services } = useConfig();
@@ -33,7 +33,7 @@ export function LinksSheet({ service, item, links, onChoose }: Props) {
     if (!target || !title) return [];
     return { title, hint: label, icon: target.icon, to: { itemId: String(item.values[key]) } };
   });
-  const rows = [...pages, ...pointedAt];
+  const rows = [...pointedAt, ...pages];
 
   return (
     <Sheet title={t('details.links.title')} flush>
@@ -41,7 +41,7 @@ export function LinksSheet({ service, item, links, onChoose }: Props) {
         <ListRow
           key={index}
           title={title}
-          subtitle={hint === title ? undefined : hint}
+          subtitle={title.startsWith(hint) ? undefined : hint}
           divided={index > 0}
           leading={<Avatar square size={42} icon={serviceIcon(icon)} />}
           onPress={() => onChoose(to)}

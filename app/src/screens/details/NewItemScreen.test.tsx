@@ -37,7 +37,7 @@ test('blank lines are no answer, while 0 and No are', async () => {
   await press('Safe');
   await press('No', 'radio');
   await press('Save');
-  expect(await screen.findByText('Check Summary')).toBeOnTheScreen();
+  expect(await screen.findByText('Not saved yet. Check: Summary')).toBeOnTheScreen();
   expect(screen.getByRole('alert', { name: 'Required' })).toBeOnTheScreen();
   expect(create).not.toHaveBeenCalled();
 

@@ -3,25 +3,27 @@ import { useTranslation } from 'react-i18next';
 import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { TextField } from '@/components/ui/TextField';
 import type { useForward } from '@/hooks/useForward';
 
 interface Props {
-  title: string;
+  itemId: string;
   recipient: Person;
   forward: ReturnType<typeof useForward>;
   onChange: () => void;
 }
 
-export function ForwardForm({ title, recipient, forward, onChange }: Props) {
+export function ForwardForm({ itemId, recipient, forward, onChange }: Props) {
   const { t } = useTranslation();
   const { message, setMessage, send } = forward;
   return (
     <Screen
       scroll
-      title={title}
+      title={t('talk.forward.title')}
+      subtitle={itemId}
       footer={<Button label={t('common.send')} onPress={() => send(recipient)} />}
     >
       <Card flush>
@@ -29,7 +31,14 @@ export function ForwardForm({ title, recipient, forward, onChange }: Props) {
           leading={<Avatar name={recipient.name} />}
           title={recipient.name}
           subtitle={recipient.role}
-          trailing={<Button variant="text" label={t('talk.forward.change')} onPress={onChange} />}
+          trailing={
+            <IconButton
+              icon="close"
+              color="muted"
+              label={t('talk.forward.change')}
+              onPress={onChange}
+            />
+          }
         />
       </Card>
       <Card>

@@ -34,11 +34,10 @@ export function ForwardScreen({ route }: ScreenProps<'Forward'>) {
       .sort((a, b) => Number(b.isOnTeam) - Number(a.isOnTeam));
   }, [people, team, user.id]);
 
-  const title = t('talk.forward.title', { id: itemId });
   if (recipient) {
     return (
       <ForwardForm
-        title={title}
+        itemId={itemId}
         recipient={recipient}
         forward={forward}
         onChange={() => setRecipient(undefined)}
@@ -46,7 +45,7 @@ export function ForwardScreen({ route }: ScreenProps<'Forward'>) {
     );
   }
   return (
-    <Screen title={title}>
+    <Screen title={t('talk.forward.title')} subtitle={itemId}>
       <SearchField
         label={t('talk.forward.search')}
         value={search}

@@ -1,12 +1,15 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { Touchable } from '@/components/ui/Touchable';
 import { Typography } from '@/components/ui/Typography';
 import { useConfig } from '@/store/config.store';
 import { radius, spacing, useTheme } from '@/theme';
 import { type HomeCount, amountOf } from './homeCounts';
+
+/** Room for "Overdue". With large type, fewer counts share a row and no word is broken. */
+const LEAST_COUNT_WIDTH = 72;
 
 function partOfDay() {
   const hour = new Date().getHours();
@@ -24,6 +27,7 @@ interface Props {
 export function GreetingCard({ counts, onOpen, isRefreshing, onRefresh }: Props) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const { installation, user } = useConfig();
   const sharesName = ({ preset }: HomeCount) =>
     counts.some((other) => other.preset !== preset && other.preset.name === preset.name);
@@ -35,15 +39,13 @@ export function GreetingCard({ counts, onOpen, isRefreshing, onRefresh }: Props)
       end={{ x: 1, y: 1 }}
       style={styles.card}
     >
-      <View style={styles.head}>
-        <View style={styles.words}>
-          <Typography variant="small" color="onBrandMuted" numberOfLines={1}>
-            {installation.name}
-          </Typography>
-          <Typography role="heading" variant="title" color="onBrand" numberOfLines={2}>
-            {t(`home.${partOfDay()}`, { name: user.name.replace(/\s.*/, '') })}
-          </Typography>
-        </View>
+      <View>
+        <Typography variant="small" color="onBrandMuted" numberOfLines={1} style={styles.site}>
+          {installation.name}
+        </Typography>
+        <Typography role="heading" variant="title" color="onBrand" numberOfLines={3}>
+          {t(`home.${partOfDay()}`, { name: user.name.replace(/\s.*/, '') })}
+        </Typography>
         <IconButton
           icon="refresh-outline"
           size={22}
@@ -70,7 +72,7 @@ export function GreetingCard({ counts, onOpen, isRefreshing, onRefresh }: Props)
                 style={[
                   styles.count,
                   counts.length === 4 && styles.half,
-                  { backgroundColor: colors.brandWell },
+                  { minWidth: LEAST_COUNT_WIDTH * fontScale, backgroundColor: colors.brandWell },
                 ]}
               >
                 <Typography
@@ -98,9 +100,8 @@ export function GreetingCard({ counts, onOpen, isRefreshing, onRefresh }: Props)
 
 const styles = StyleSheet.create({
   card: { gap: spacing.gutter, padding: spacing.lg, borderRadius: radius.card },
-  head: { flexDirection: 'row' },
-  words: { flex: 1 },
-  refresh: { marginTop: -spacing.md, marginEnd: -spacing.md },
+  site: { marginEnd: spacing.xxl },
+  refresh: { position: 'absolute', top: -spacing.gutter, end: -spacing.md },
   counts: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   count: {
     flexGrow: 1,

@@ -48,11 +48,9 @@ export function MessageScreen({ route, navigation }: ScreenProps<'Message'>) {
   }
 
   const { kind, title, body, fromName, receivedAt, itemRef, itemTitle } = message;
-  const onward = itemRef ? (
-    <Button
-      label={t('talk.inbox.openItem')}
-      onPress={() => navigation.navigate('Details', { itemId: itemRef.itemId })}
-    />
+  const openItem = itemRef && (() => navigation.navigate('Details', { itemId: itemRef.itemId }));
+  const onward = openItem ? (
+    <Button label={t('talk.inbox.openItem')} onPress={openItem} />
   ) : (
     service && (
       <Button
@@ -81,6 +79,7 @@ export function MessageScreen({ route, navigation }: ScreenProps<'Message'>) {
             leading={<Avatar square icon={serviceIcon(service?.icon)} />}
             title={itemTitle}
             subtitle={itemRef.itemId}
+            onPress={openItem}
           />
         </Card>
       ) : null}

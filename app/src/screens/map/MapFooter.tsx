@@ -56,14 +56,14 @@ export function MapFooter({ details: { item, borrowedLocation }, own }: Props) {
         <Typography variant="small" style={styles.words}>
           {aboutUser()}
         </Typography>
-        {own.status === 'refused' && (
-          <Button
-            variant="text"
-            label={t('media.openSettings')}
-            onPress={() => getAdapters().openSettings()}
-          />
-        )}
       </View>
+      {own.status === 'refused' && (
+        <Button
+          variant="outline"
+          label={t('media.openSettings')}
+          onPress={() => getAdapters().openSettings()}
+        />
+      )}
     </View>
   );
 }

@@ -14,7 +14,7 @@ export function TeamScreen({ route }: ScreenProps<'Team'>) {
 
   const { team, item } = state.details;
   return (
-    <Screen scroll title={title}>
+    <Screen scroll title={title} subtitle={item.id}>
       {team.length === 0 && (
         <EmptyState
           icon="people-outline"

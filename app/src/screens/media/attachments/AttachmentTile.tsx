@@ -54,7 +54,7 @@ export const AttachmentTile = memo(function AttachmentTile({ attachment, onOpen 
         )}
       </View>
       <View style={styles.words}>
-        <Typography variant="label" numberOfLines={1}>
+        <Typography variant="label" numberOfLines={2}>
           {title}
         </Typography>
         <Typography variant="small" color="muted" numberOfLines={1}>

@@ -48,6 +48,7 @@ export function AttachmentsScreen({ navigation, route }: ScreenProps<'Attachment
   return (
     <Screen
       title={t('media.attachments')}
+      subtitle={itemId}
       actions={
         <IconButton
           icon="refresh-outline"

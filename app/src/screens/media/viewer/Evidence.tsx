@@ -27,7 +27,7 @@ export function Evidence({ attachment }: Props) {
     <>
       <View style={styles.row}>
         <Avatar name={createdByName} />
-        <View style={styles.fill}>
+        <View style={styles.words}>
           <View style={styles.row}>
             <Typography variant="strong" numberOfLines={1} style={styles.fill}>
               {createdByName}
@@ -52,5 +52,6 @@ export function Evidence({ attachment }: Props) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md },
+  words: { flex: 1, gap: spacing.xs },
   fill: { flex: 1 },
 });
