@@ -1,16 +1,9 @@
 import { routes } from '@pindocket/contract';
 import { ConsolePage } from '../../pages/ConsolePage';
+import { printedPages } from '../../support/browser/printedPages';
 import { expect, test } from '../../support/journey';
 import { formOf, plainJpeg, plainPng } from '../../support/mediaFixtures';
 import { readQrCodes } from '../../support/readQrCodes';
-
-/** The size in points of each page that printing gives. */
-async function printedPages(page) {
-  const pdf = (await page.pdf({ preferCSSPageSize: true })).toString('latin1');
-  return [...pdf.matchAll(/MediaBox \[0 0 ([\d.]+) ([\d.]+)/g)].map((box) =>
-    box.slice(1).map(Math.round).join(' x '),
-  );
-}
 
 test('job sheets print for a whole filter, with failures, late work, the pin and the signature', async ({
   openConsole,
@@ -69,7 +62,8 @@ test('job sheets print for a whole filter, with failures, late work, the pin and
     .evaluate((path) => path.getBoundingClientRect().toJSON());
   expect((pin.x + pin.width / 2 - picture.x) / picture.width).toBeCloseTo(0.25);
   expect((pin.bottom - picture.y) / picture.height).toBeCloseTo(0.75);
-  expect(await printedPages(desk.page)).toHaveLength(2);
+  await expect(desk.section('Failed checks').root).toContainText(/Audit east door.*Gap of <6> mm/);
+  expect(await printedPages(desk.page)).toHaveLength(3);
 });
 
 test('labels fill whole sheets of A4 and Letter, and each scans to its item', async ({

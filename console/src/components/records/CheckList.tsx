@@ -38,8 +38,13 @@ export function CheckList({ checklist }: Props) {
                 {note}
               </Text>
             )}
-            {doneAt && (
-              <Stamp by={doneByName} capturedAt={doneAt} receivedAt={receivedAt} late={late} />
+            {receivedAt && (doneAt || late) && (
+              <Stamp
+                by={doneByName}
+                capturedAt={doneAt ?? receivedAt}
+                receivedAt={receivedAt}
+                late={late}
+              />
             )}
           </div>
         </Group>

@@ -62,6 +62,7 @@ export function JobSheet({ details }: Props) {
             <Text size="xs" c="dimmed">
               {factLine(
                 `Created ${formatMoment(item.createdAt)}`,
+                item.reopenedAt && `Reopened ${formatMoment(item.reopenedAt)}`,
                 item.closedAt && `Closed ${formatMoment(item.closedAt)}`,
               )}
             </Text>
