@@ -67,6 +67,13 @@ export class DetailsPage {
     await expect(this.button('Actions')).toBeVisible();
   }
 
+  /** From the toolbar, for an item that has no attachment yet. */
+  async takePhoto() {
+    await this.button('Photo').tap();
+    await this.button('Take photo').tap();
+    await expect(this.button(/^Attachments, 1/)).toBeVisible();
+  }
+
   async act(action: string) {
     await this.button('Actions').tap();
     await this.sheet('Actions')

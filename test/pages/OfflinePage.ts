@@ -12,6 +12,15 @@ export class OfflinePage {
     return this.page.getByRole('button', { name: /^Ready offline/ });
   }
 
+  /** From Home, waits until the phone says that it holds this much of a service. */
+  async expectHeld(serviceName: string, amount: string) {
+    await this.readyLine.click();
+    const sheet = this.page.getByRole('dialog', { name: 'On this phone' });
+    await expect(sheet.getByRole('group', { name: serviceName })).toContainText(amount);
+    await expect(sheet.getByRole('progressbar')).toBeHidden();
+    await sheet.getByRole('button', { name: 'Close' }).click();
+  }
+
   /** An operation's card in Unsent work. */
   change = (text: string) => this.page.getByTestId('unsent-op').filter({ hasText: text });
 

@@ -2,6 +2,7 @@ import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import QRCode from 'qrcode';
+import sharp from 'sharp';
 
 const WIDTH = 640;
 const HEIGHT = 480;
@@ -27,12 +28,26 @@ function drawLabel(luma: Buffer, text: string): void {
   });
 }
 
-/** A yuv420p film of one frame: a grey wall, with a QR label on it where there is text. */
-function film(text?: string): Buffer {
+/** A grey wall, with a QR label on it where there is text. */
+function wall(text?: string): Buffer {
   const luma = Buffer.alloc(WIDTH * HEIGHT, GREY);
   if (text) drawLabel(luma, text);
-  return Buffer.concat([Buffer.from(HEADER), luma, Buffer.alloc(luma.length / 2, GREY)]);
+  return luma;
 }
+
+/** A picture as a hand holds it: a little askew, and filling the view. */
+const heldUp = (picture: Buffer): Promise<Buffer> =>
+  sharp(picture)
+    .rotate(7, { background: 'grey' })
+    .resize(WIDTH, HEIGHT, { fit: 'contain', background: 'grey' })
+    .removeAlpha()
+    .greyscale()
+    .raw()
+    .toBuffer();
+
+/** A colourless yuv420p film of one frame. */
+const film = (luma: Buffer): Buffer =>
+  Buffer.concat([Buffer.from(HEADER), luma, Buffer.alloc(luma.length / 2, GREY)]);
 
 export type FakeCamera = ReturnType<typeof createFakeCamera>;
 
@@ -40,15 +55,17 @@ export type FakeCamera = ReturnType<typeof createFakeCamera>;
 export function createFakeCamera() {
   const folder = mkdtempSync(join(tmpdir(), 'pindocket-camera-'));
   const file = join(folder, 'view.y4m');
-  writeFileSync(file, film());
+  writeFileSync(file, film(wall()));
+  const play = (luma: Buffer) => writeFileSync(file, film(luma), { flag: 'r+' });
   return {
     chromiumArgs: [
       '--use-fake-device-for-media-stream',
       `--use-file-for-fake-video-capture=${file}`,
     ],
     /** Holds a label before the camera until the next `show` or `clear`. */
-    show: (text: string) => writeFileSync(file, film(text), { flag: 'r+' }),
-    clear: () => writeFileSync(file, film(), { flag: 'r+' }),
+    show: (text: string) => play(wall(text)),
+    showPicture: async (picture: Buffer) => play(await heldUp(picture)),
+    clear: () => play(wall()),
     remove: () => rmSync(folder, { recursive: true }),
   };
 }

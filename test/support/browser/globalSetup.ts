@@ -4,16 +4,17 @@ import { join } from 'node:path';
 import { exportPreview, servePreview } from '@pindocket/dev/browser/preview';
 import { scratchDatabase } from '@pindocket/dev/database/databases';
 import { seedDemo } from '@pindocket/dev/demo/seedDemo';
-import { buildConsole } from '@pindocket/dev/tools';
+import { PROJECT_ROOT } from '@pindocket/dev/tools';
 import { openBackend } from '@pindocket/server/openBackend';
 import { parseSettings } from '@pindocket/server/settings';
+import { execa } from 'execa';
 
 async function seedTemplate(DATABASE_URL: string, MEDIA_DIR: string) {
   const backend = await openBackend(parseSettings({ DATABASE_URL, MEDIA_DIR }));
   await seedDemo(backend).finally(() => backend.close());
 }
 
-/** Builds the preview and the console once, and seeds the demo that each test gets a copy of. */
+/** Makes the preview and the production build once, and seeds the demo that each test copies. */
 export default async function globalSetup() {
   const runningPreview = process.env.PREVIEW_URL;
   const template = await scratchDatabase();
@@ -26,7 +27,7 @@ export default async function globalSetup() {
 
   const [preview] = await Promise.all([
     runningPreview ? undefined : exportPreview(join(scratch, 'preview')).then(servePreview),
-    buildConsole(),
+    execa('npm', ['run', 'build'], { cwd: PROJECT_ROOT }),
     seedTemplate(template.url, media),
   ]).catch(async (error: unknown) => {
     await cleanUp();
