@@ -43,12 +43,14 @@ const config: ExpoConfig = {
     // Changes are applied from the last plugin to the first, so this one has the final word.
     './plugins/withoutRemotePush',
     './plugins/withoutCleartext',
+    './plugins/withoutICloudBackup',
     ['./plugins/withStorageSize', { megabytes: 64 }],
     ['expo-audio', { microphonePermission, enableBackgroundPlayback: false }],
     'expo-background-task',
     ['expo-camera', { cameraPermission, microphonePermission }],
     ['expo-image-picker', { cameraPermission, microphonePermission, photosPermission }],
-    'expo-localization',
+    // Android would swap left and right on an Arabic or Hebrew phone, and mirror every pin.
+    ['expo-localization', { supportsRTL: false }],
     [
       'expo-location',
       {
@@ -56,7 +58,8 @@ const config: ExpoConfig = {
         locationAlwaysAndWhenInUsePermission:
           'While you have tracking on, Pindocket shares your latest position with your administrators.',
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        // Never shown. Apple refuses a build without it, since the module links the motion API.
+        motionUsagePermission: 'Pindocket does not read your motion or fitness activity.',
         isIosBackgroundLocationEnabled: true,
         isAndroidBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: true,

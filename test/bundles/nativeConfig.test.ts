@@ -10,13 +10,14 @@ const [scheme] = INVITATION_ADDRESS.split(':');
 describe('the iOS project', () => {
   const { infoPlist, entitlements } = ios;
 
-  test('asks only for what the app uses, each in its own words', () => {
+  test('explains only what the app uses or Apple insists on, each in its own words', () => {
     const asked = Object.keys(infoPlist).filter((key) => key.endsWith('UsageDescription'));
     expect(asked.sort()).toEqual([
       'NSCameraUsageDescription',
       'NSLocationAlwaysAndWhenInUseUsageDescription',
       'NSLocationWhenInUseUsageDescription',
       'NSMicrophoneUsageDescription',
+      'NSMotionUsageDescription',
       'NSPhotoLibraryUsageDescription',
     ]);
     for (const key of asked) expect(infoPlist[key]).toContain('Pindocket');
@@ -64,6 +65,13 @@ describe('the Android project', () => {
     expect(application.$).toMatchObject({
       'android:usesCleartextTraffic': 'false',
       'android:allowBackup': 'false',
+    });
+  });
+
+  test('keeps left and right in every language, so that no pin is mirrored', () => {
+    expect(android.strings.resources.string).toContainEqual({
+      $: { name: 'ExpoLocalization_supportsRTL', translatable: 'false' },
+      _: 'false',
     });
   });
 
