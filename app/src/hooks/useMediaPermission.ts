@@ -14,14 +14,24 @@ const PERMISSIONS = {
   },
 };
 
+type Kind = keyof typeof PERMISSIONS;
+
+/** On Android a request pauses the app even when it shows nothing, which would restart the camera. */
+async function isGranted(kind: Kind, how: 'read' | 'ask'): Promise<boolean> {
+  const { read, ask } = PERMISSIONS[kind];
+  const known = await read().catch(() => undefined);
+  if (known?.granted) return true;
+  return how === 'ask' && (await ask()).granted;
+}
+
 /** Asks once the permission is needed, and looks again when the user comes back from Settings. */
-export function useMediaPermission(kind: keyof typeof PERMISSIONS, isNeeded = true) {
+export function useMediaPermission(kind: Kind, isNeeded = true) {
   const [state, setState] = useState<'unknown' | 'granted' | 'refused'>('unknown');
 
   const learn = useCallback(
     (how: 'read' | 'ask') =>
-      PERMISSIONS[kind][how]().then(
-        ({ granted }) => setState(granted ? 'granted' : 'refused'),
+      isGranted(kind, how).then(
+        (granted) => setState(granted ? 'granted' : 'refused'),
         () => setState('refused'),
       ),
     [kind],

@@ -68,6 +68,7 @@ test('a recorder that cannot start switches it off too', async () => {
 });
 
 test('without the microphone it explains why, and cannot record', async () => {
+  audio.getRecordingPermissionsAsync.mockResolvedValueOnce({ granted: false });
   audio.requestRecordingPermissionsAsync.mockResolvedValueOnce({ granted: false });
   await show();
   expect(await screen.findByText('Microphone access is off')).toBeOnTheScreen();

@@ -1,5 +1,5 @@
 import { screen, userEvent } from '@testing-library/react-native';
-import { requestRecordingPermissionsAsync } from 'expo-audio';
+import { getRecordingPermissionsAsync } from 'expo-audio';
 import { Camera } from 'expo-camera';
 import { phoneVideo } from '@/device/media/phoneVideo';
 import { navigationRef } from '@/navigation/navigationRef';
@@ -20,7 +20,10 @@ const mockLens = {
 jest.mock('expo-camera', () => {
   const { useEffect, useImperativeHandle } = jest.requireActual('react');
   return {
-    Camera: { requestCameraPermissionsAsync: jest.fn(async () => ({ granted: true })) },
+    Camera: {
+      getCameraPermissionsAsync: jest.fn(async () => ({ granted: false })),
+      requestCameraPermissionsAsync: jest.fn(async () => ({ granted: true })),
+    },
     CameraView({ ref, onCameraReady }: { ref: unknown; onCameraReady: () => void }) {
       useImperativeHandle(ref, () => mockLens);
       useEffect(() => onCameraReady(), [onCameraReady]);
@@ -48,7 +51,7 @@ test('from the shortcut, the shutter saves at once, closes the camera and offers
   await screen.findByText('Photo saved');
   expect(await queuedPayloads()).toMatchObject([{ type: 'photo', widthPx: 2560, heightPx: 1920 }]);
   expect(navigationRef.getCurrentRoute()?.name).not.toBe('Camera');
-  expect(requestRecordingPermissionsAsync).not.toHaveBeenCalled();
+  expect(getRecordingPermissionsAsync).not.toHaveBeenCalled();
   await press('Annotate');
   expect(navigationRef.getCurrentRoute()?.name).toBe('Annotate');
 });
@@ -83,6 +86,14 @@ test('a photo that cannot be stored is reported, never shown as saved', async ()
   expect(await screen.findByText(/space/)).toBeOnTheScreen();
   expect(navigationRef.getCurrentRoute()?.name).toBe('Camera');
   expect(await queuedPayloads()).toEqual([]);
+});
+
+test('a camera that is allowed already is not asked for again', async () => {
+  jest.mocked(Camera.getCameraPermissionsAsync).mockResolvedValueOnce({ granted: true } as never);
+  await show();
+  await press('Take photo');
+  await screen.findByText('1 photo saved');
+  expect(Camera.requestCameraPermissionsAsync).not.toHaveBeenCalled();
 });
 
 test('without the camera it explains why and links to the settings', async () => {
