@@ -15,6 +15,7 @@ import { openBackend } from '@pindocket/server/openBackend';
 import { parseSettings } from '@pindocket/server/settings';
 import { execa } from 'execa';
 import { expect, it, onTestFinished, vi } from 'vitest';
+import { plainPng } from '../support/mediaFixtures';
 
 it('takes an empty database to a working installation from the command line', async () => {
   const [database, mailbox, folder] = await Promise.all([
@@ -42,7 +43,10 @@ it('takes an empty database to a working installation from the command line', as
     'site.json': JSON.stringify({
       ...starter,
       users: [{ id: 'tess', name: 'Tess', email: 'tess@site.example', roles: ['technician'] }],
-      plans: [{ id: 'ground', name: 'Ground floor', file: 'ground.png' }],
+      plans: [
+        { id: 'ground', name: 'Ground floor', file: 'ground.png' },
+        { id: 'roof', name: 'Roof', picture: (await plainPng()).toString('base64') },
+      ],
     }),
     'wrong.json': JSON.stringify({ timeZone: 'Mars' }),
     'plant.csv': 'Unit,Tag,Installation date,Colour\nPump,P1,03/04/2026,red\nFan,,,blue',
@@ -57,7 +61,7 @@ it('takes an empty database to a working installation from the command line', as
   const log = vi.spyOn(console, 'log').mockReturnValue();
   await addAdministrator(backend, 'Ada', { email: 'ada@site.example' });
   await apply(backend, join(folder, 'site.json'));
-  expect(log.mock.lastCall[0]).toMatch('Services: 6, roles: 6, users: 2, plans: 1');
+  expect(log.mock.lastCall[0]).toMatch('Services: 6, roles: 6, users: 2, plans: 2');
   expect((await loadInstallation(backend.stores)).activeUser('ada')).toMatchObject({ admin: true });
 
   const doubtful = importRows(backend, 'assets', join(folder, 'plant.csv'), {

@@ -28,11 +28,20 @@ export type Configuration = z.infer<typeof configurationSchema>;
 export const configurationChangeSchema = configurationSchema.partial();
 export type ConfigurationChange = z.infer<typeof configurationChangeSchema>;
 
-/** The file that `admin apply` reads. A plan's `file` is a path from that file's folder. */
+const filePlanSchema = z
+  .strictObject({
+    id: keySchema,
+    name: nameSchema,
+    /** A path from the configuration file's folder. */
+    file: textSchema(1000).optional(),
+    /** The picture itself, as the console's download holds it. */
+    picture: z.base64().optional(),
+  })
+  .refine(({ file, picture }) => !file !== !picture, 'Give either "file" or "picture"');
+
+/** The file that `admin apply` reads. */
 export const configurationFileSchema = configurationChangeSchema.extend({
-  plans: z
-    .array(z.strictObject({ id: keySchema, name: nameSchema, file: textSchema(1000) }))
-    .optional(),
+  plans: z.array(filePlanSchema).optional(),
 });
 export type ConfigurationFile = z.input<typeof configurationFileSchema>;
 

@@ -19,13 +19,15 @@ export async function apply(backend: Backend, path: string): Promise<void> {
 
   await backend.stores.transaction(async (stores) => {
     await applyConfiguration(stores, change);
-    for (const [index, { id, name, file: picturePath }] of plans.entries()) {
+    for (const [index, { id, name, ...source }] of plans.entries()) {
       try {
-        const picture = await readFile(findFile(picturePath, dirname(file)));
+        const picture = source.file
+          ? await readFile(findFile(source.file, dirname(file)))
+          : Buffer.from(source.picture ?? '', 'base64');
         await savePlan({ ...backend, stores }, { id, name, picture });
       } catch (error) {
         throw Problem.inFields('invalid_configuration', {
-          [`plans.${index}.file`]: (error as Error).message,
+          [`plans.${index}.${source.file ? 'file' : 'picture'}`]: (error as Error).message,
         });
       }
     }

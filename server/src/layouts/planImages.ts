@@ -1,4 +1,5 @@
 import { type Layout, pathOf, routes } from '@pindocket/contract';
+import sharp from 'sharp';
 import { readFormat } from '../media/formats';
 import { measureImage, redrawImage } from '../media/images';
 import type { StagedFile, Staging } from '../media/staging';
@@ -22,6 +23,13 @@ export const planMedia = (name: string) => ({
   mimeType: 'image/webp',
 });
 
+/** True of a plan that comes back in a configuration file, which each new encoding would blur. */
+async function isAsKept({ path }: StagedFile): Promise<boolean> {
+  const { format, width, height, hasAlpha, exif, xmp, pages = 1 } = await sharp(path).metadata();
+  const isPlain = !hasAlpha && !exif && !xmp && pages === 1;
+  return format === 'webp' && isPlain && Math.max(width, height) <= PLAN_EDGE_PX;
+}
+
 /** Keeps the picture upright, on white, and at a size that any phone can draw. */
 export async function keepPlanImage(
   staging: Staging,
@@ -36,7 +44,7 @@ export async function keepPlanImage(
       .resize(PLAN_EDGE_PX, PLAN_EDGE_PX, { fit: 'inside', withoutEnlargement: true })
       .webp({ preset: 'text', quality: 90, smartSubsample: true, effort: 2 }),
   );
-  const file = await staging.receive([redrawn]);
+  const file = (await isAsKept(upload)) ? upload : await staging.receive([redrawn]);
   const size = await measureImage(file.path);
   const kept = await staging.keep(file, 'webp');
   return { imageUrl: planImageUrl(planId, kept.replace('/', '-')), ...size };

@@ -135,7 +135,10 @@ test('a schedule, a plan, a message and the configuration file each take effect'
     desk.press('Download'),
   ]);
   const file = JSON.parse(await readFile(await download.path(), 'utf8'));
-  expect(file).toEqual(await stored(site));
+  const { plans, ...sections } = file;
+  expect(sections).toEqual(await stored(site));
+  const { layouts } = await tech.ok(routes.getConfig);
+  await (await site.consoleOf('admin')).ok(routes.removePlan, { params: { id: plans.at(-1).id } });
   const upload = (parts: object) =>
     desk.upload('Upload', {
       name: 'site.json',
@@ -147,4 +150,6 @@ test('a schedule, a plan, a message and the configuration file each take effect'
   await upload({ timeZone: 'Europe/Oslo' });
   await desk.dialog().submit('Apply');
   await expect(desk.input('Time zone')).toHaveValue('Europe/Oslo');
+  await expect(desk.text('The configuration is applied')).toBeVisible();
+  expect((await tech.ok(routes.getConfig)).layouts).toEqual(layouts);
 });

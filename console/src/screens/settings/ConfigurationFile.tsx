@@ -7,9 +7,11 @@ import { changeConfiguration } from '@/api/configuration.api';
 import { ConfigurationRefusal } from '@/components/configuration/ConfigurationRefusal';
 import { Section } from '@/components/ui/Section';
 import { useConfiguration } from '@/hooks/useConfiguration';
+import { useSession } from '@/hooks/useSession';
 import { describePath } from '@/utils/describePath';
 import { confirmLoss, showDone } from '@/utils/feedback';
 import { isSame } from '@/utils/isSame';
+import { uploadPlans, withPicture } from './planPictures';
 
 async function readJson(file: File): Promise<object> {
   try {
@@ -21,6 +23,7 @@ async function readJson(file: File): Promise<object> {
 
 export function ConfigurationFile() {
   const configuration = useConfiguration();
+  const { layouts } = useSession();
   const [attempted, setAttempted] = useState<object>({});
 
   async function upload(file: File) {
@@ -33,36 +36,50 @@ export function ConfigurationFile() {
       );
       throw Problem.inFields('invalid_configuration', Object.fromEntries(faults));
     }
-    const { plans, ...change } = data;
+    const { plans = [], ...change } = data;
     const isApplied = await changeConfiguration(async (latest) => {
       const sections = (Object.keys(change) as (keyof typeof change)[]).filter(
         (key) => !isSame(change[key], latest[key]),
       );
+      const changed = sections.map((key) => describePath(latest, key)).join(', ');
+      const pictured = plans.flatMap(({ name, picture }) => (picture ? name : [])).join(', ');
       const isSure = await confirmLoss({
         title: `Apply ${file.name}?`,
         message: [
-          `It changes: ${sections.map((key) => describePath(latest, key)).join(', ') || 'nothing'}.`,
-          'Each of these is replaced whole, except that people are only added or updated.',
-          plans?.length ? 'Its plans are left out: upload their pictures under Plans.' : '',
+          changed
+            ? `It changes: ${changed}. Each of these is replaced whole, except that people are only added or updated.`
+            : 'Its settings are the same as the current ones.',
+          pictured && `It adds or replaces these plans: ${pictured}.`,
+          plans.some((plan) => plan.file)
+            ? 'Plans that only name a file are left out: upload their pictures under Plans.'
+            : '',
         ].join(' '),
         confirm: 'Apply',
       });
       return isSure ? change : undefined;
     });
-    if (isApplied) showDone('The configuration is applied');
+    if (!isApplied) return;
+    await uploadPlans(plans);
+    showDone('The configuration is applied');
   }
 
+  async function write() {
+    const plans = await Promise.all(layouts.map(withPicture));
+    return `${JSON.stringify({ ...configuration, plans }, null, 2)}\n`;
+  }
+
+  const writing = useMutation({ mutationFn: write });
   const uploading = useMutation({ mutationFn: upload });
 
   return (
     <Section
       title="Configuration file"
-      description="Services, roles, people, schedules, QR routes and these settings, as the file that the command line applies. It holds no records."
+      description="Services, roles, people, schedules, QR routes, plans and these settings, as the file that the command line applies. It holds no records."
     >
-      <ConfigurationRefusal error={uploading.error} attempted={attempted} />
+      <ConfigurationRefusal error={uploading.error ?? writing.error} attempted={attempted} />
       <Group gap="xs">
         <DownloadTrigger
-          data={() => `${JSON.stringify(configuration, null, 2)}\n`}
+          data={() => writing.mutateAsync()}
           fileName="pindocket.json"
           mimeType="application/json"
         >
@@ -70,6 +87,7 @@ export function ConfigurationFile() {
             <Button
               variant="default"
               leftSection={<IoDownloadOutline size={18} />}
+              loading={writing.isPending}
               onClick={download}
             >
               Download
