@@ -1,6 +1,7 @@
 import {
   type Condition,
   type FieldDef,
+  type FieldValue,
   OPERATORS_BY_TYPE,
   type Operator,
   type ServiceShape,
@@ -8,6 +9,7 @@ import {
 } from '@pindocket/contract';
 import { formatValue } from './format';
 import type { Option } from './options';
+import { placeholdersFor } from './placeholders';
 
 /** An operator, or one of the two tests that compare with nothing. */
 export type Comparison = Operator | 'empty' | 'filled';
@@ -49,6 +51,11 @@ export function blankCondition(service: ServiceShape, key = 'status'): Condition
   return { field: key, op, value: '' };
 }
 
+function describeValue(value: FieldValue | null, field?: FieldDef): string {
+  const placeholder = field && placeholdersFor(field, {}).find((known) => known.value === value);
+  return placeholder?.label.toLowerCase() ?? formatValue(value, field);
+}
+
 export const describeConditions = (
   service: ServiceShape,
   conditions: readonly Condition[],
@@ -56,7 +63,7 @@ export const describeConditions = (
   conditions
     .map((condition) => {
       const field = filterableField(service, condition.field);
-      const values = [condition.value].flat().map((value) => formatValue(value, field));
+      const values = [condition.value].flat().map((value) => describeValue(value, field));
       return `${field?.label ?? condition.field} ${wordsFor(field)[comparisonOf(condition)]} ${values.join(' and ')}`.trim();
     })
     .join(', ');

@@ -51,6 +51,7 @@ export function LookupField({ bind, serviceId, known, ...props }: Props) {
           </Text>
         </span>
       )}
+      placeholder="Search"
       searchable
       clearable
       allowDeselect={false}

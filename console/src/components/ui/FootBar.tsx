@@ -1,4 +1,4 @@
-import { Group, Paper } from '@mantine/core';
+import { Box, Group, Paper } from '@mantine/core';
 import type { ReactNode } from 'react';
 
 interface Props {
@@ -8,17 +8,23 @@ interface Props {
 /** Buttons that stay at the foot of the window while the page scrolls. */
 export function FootBar({ children }: Props) {
   return (
-    <Paper
-      withBorder
-      shadow="lg"
-      radius="lg"
-      py="sm"
-      px="lg"
+    <Box
       pos="sticky"
-      bottom={12}
-      style={{ zIndex: 5, borderColor: 'var(--field-line)' }}
+      bottom={0}
+      pb="sm"
+      bg="var(--page)"
+      style={{ zIndex: 5, borderRadius: 'var(--mantine-radius-lg) var(--mantine-radius-lg) 0 0' }}
     >
-      <Group gap="xs">{children}</Group>
-    </Paper>
+      <Paper
+        withBorder
+        shadow="lg"
+        radius="lg"
+        py="sm"
+        px="lg"
+        style={{ borderColor: 'var(--field-line)' }}
+      >
+        <Group gap="xs">{children}</Group>
+      </Paper>
+    </Box>
   );
 }

@@ -9,6 +9,7 @@ import { useImport } from '@/hooks/useImport';
 import { listAddress } from '@/utils/addresses';
 import { counted, factLine, formatValue } from '@/utils/format';
 import { ColumnMapping } from './ColumnMapping';
+import { KeylessWarning } from './KeylessWarning';
 import { Counts, ExampleRows, RefusedRows } from './Outcome';
 import { ReadingOptions } from './ReadingOptions';
 
@@ -56,9 +57,10 @@ export function FileImport({ service, file, onFinished }: Props) {
   const writes = created + changed;
   const outlook = factLine(
     `${formatValue(created)} to create`,
-    `${formatValue(changed)} to change`,
+    report.key ? `${formatValue(changed)} to change` : 'No key, so no item is updated',
     refused > 0 && `${counted(refused, 'refused row')} left out`,
   );
+  const firstTitle = report.examples[0]?.title;
   const choices = { report, options, onChange: setOptions };
   return (
     <>
@@ -71,6 +73,7 @@ export function FileImport({ service, file, onFinished }: Props) {
       {!hindrance && (
         <Stack gap="lg" opacity={preview.isFetching ? 0.4 : 1} aria-busy={preview.isFetching}>
           <Section title="Preview" description="What importing would do.">
+            {!report.key && firstTitle && <KeylessWarning service={service} title={firstTitle} />}
             <Counts report={report} />
           </Section>
           <RefusedRows report={report} />

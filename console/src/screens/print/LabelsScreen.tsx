@@ -54,7 +54,8 @@ export function LabelsScreen() {
       <NumberInput
         aria-label="Labels already used on the first sheet"
         prefix="Skip "
-        w={104}
+        suffix=" used"
+        w={148}
         min={0}
         max={perSheet - 1}
         clampBehavior="strict"

@@ -1,6 +1,6 @@
 import { Button, Checkbox, Group, Text, UnstyledButton } from '@mantine/core';
 import { useSet } from '@mantine/hooks';
-import { type DataItem, isPeopleField, routes } from '@pindocket/contract';
+import { type DataItem, type FieldType, isPeopleField, routes } from '@pindocket/contract';
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 import { IoArrowDown, IoArrowUp, IoFileTrayOutline } from 'react-icons/io5';
 import { request } from '@/api/client';
@@ -16,6 +16,8 @@ import { formatField } from '@/utils/format';
 import { SelectionBar } from './SelectionBar';
 
 const PAGE_SIZE = 100;
+/** Room for a day or a person's name on one line. */
+const LEAST_WIDTHS: Partial<Record<FieldType, string>> = { date: 'max-content', lookup: '6.5rem' };
 
 export function RecordsTable() {
   const service = useService();
@@ -95,7 +97,7 @@ export function RecordsTable() {
     sortable('status', 'Status', ({ status }) => <ItemStatus service={service} status={status} />),
     ...fields.map((field) =>
       sortable(field.key, field.label, (item) => (
-        <Text inherit lineClamp={2} miw={field.type === 'date' ? 'max-content' : 0}>
+        <Text inherit lineClamp={2} miw={LEAST_WIDTHS[field.type]}>
           {formatField(item, field)}
         </Text>
       )),

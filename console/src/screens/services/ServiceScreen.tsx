@@ -44,12 +44,12 @@ export function ServiceScreen() {
   function tabs(bind: Binding<ServiceDef>) {
     const services = [...saved.filter(({ id }) => id !== bind.value.id), bind.value];
     return (
-      <Tabs defaultValue="General" variant="pills" radius="xl" keepMounted={false}>
+      <Tabs defaultValue="0" variant="pills" radius="xl" keepMounted={false}>
         <Tabs.List mb="lg">
-          {TABS.map(([name, , keys]) => (
+          {TABS.map(([name, , keys], index) => (
             <Tabs.Tab
               key={name}
-              value={name}
+              value={String(index)}
               fw={500}
               rightSection={keys.some((key) => bind.at(key).error) && FAULT_MARK}
             >
@@ -57,8 +57,8 @@ export function ServiceScreen() {
             </Tabs.Tab>
           ))}
         </Tabs.List>
-        {TABS.map(([name, Tab]) => (
-          <Tabs.Panel key={name} value={name}>
+        {TABS.map(([name, Tab], index) => (
+          <Tabs.Panel key={name} value={String(index)}>
             <Tab bind={bind} services={services} />
           </Tabs.Panel>
         ))}
