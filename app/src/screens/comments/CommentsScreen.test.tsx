@@ -1,9 +1,17 @@
 import { Problem, routes } from '@pindocket/contract';
-import { fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
+import {
+  act,
+  cleanupAsync,
+  fireEvent,
+  fireEventAsync,
+  screen,
+} from '@testing-library/react-native';
 import { FlatList } from 'react-native';
 import { getAdapters } from '@/device/adapters';
+import { currentWorkspace } from '@/store/workspace.store';
 import { stubRoute } from '../../../test/api';
-import { renderScreen } from '../../../test/render';
+import { restart } from '../../../test/details';
+import { registerPhone, renderScreen } from '../../../test/render';
 import { stubItem } from '../../../test/talk';
 import { CommentsScreen } from './CommentsScreen';
 
@@ -73,4 +81,23 @@ test('says when the item is gone', async () => {
   stubRoute(routes.getItem, () => Promise.reject(new Problem('item_unavailable')));
   await open();
   expect(await screen.findByText('Item unavailable')).toBeOnTheScreen();
+});
+
+test('a half-written comment outlives the end of the session, but not leaving the screen', async () => {
+  stubItem();
+  const adapters = await registerPhone();
+  async function reopen() {
+    await restart({ adapters });
+    await act(() => new Promise<void>((resolve) => setTimeout(resolve)));
+    await open();
+  }
+  await open();
+  await fireEventAsync.changeText(await box(), 'Belt repl');
+  await act(async () => currentWorkspace().close());
+  await reopen();
+  expect(await box()).toHaveDisplayValue('Belt repl');
+
+  await cleanupAsync();
+  await reopen();
+  expect(await box()).toHaveDisplayValue('');
 });

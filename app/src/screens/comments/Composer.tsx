@@ -1,10 +1,12 @@
 import { LIMITS } from '@pindocket/contract';
-import { useState } from 'react';
+import { useRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { Typography } from '@/components/ui/Typography';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useTypedComment } from '@/hooks/useTypedComment';
+import type { ScreenProps } from '@/navigation/types';
 import { TOUCH_TARGET, spacing, typeScale, useTheme } from '@/theme';
 
 const COUNTED_FROM = LIMITS.commentLength * 0.9;
@@ -16,7 +18,8 @@ interface Props {
 export function Composer({ onSend }: Props) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const [text, setText] = useState('');
+  const { itemId } = useRoute<ScreenProps<'Comments'>['route']>().params;
+  const [text, setText] = useTypedComment(itemId);
   useDiscardGuard(text.trim() !== '', t('talk.discardTitle'));
 
   // The words leave the box only once they are stored, and any typed meanwhile stay.

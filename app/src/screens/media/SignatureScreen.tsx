@@ -7,6 +7,7 @@ import { DrawingSurface } from '@/components/media/drawing/DrawingSurface';
 import { type Brush, isStroke } from '@/components/media/drawing/marks';
 import { useMarks } from '@/components/media/drawing/useMarks';
 import { useSnapshot } from '@/components/media/drawing/useSnapshot';
+import { FailedWorkButton } from '@/components/offline/FailedWorkButton';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Screen } from '@/components/ui/Screen';
@@ -52,6 +53,7 @@ export function SignatureScreen({ route }: ScreenProps<'Signature'>) {
     <Screen
       title={t('media.types.signature')}
       banner={false}
+      actions={<FailedWorkButton />}
       footer={
         <ButtonRow>
           <Button

@@ -1,13 +1,16 @@
 import { Problem, routes } from '@pindocket/contract';
 import { screen, waitFor } from '@testing-library/react-native';
+import { navigationRef } from '@/navigation/navigationRef';
 import { capturesFor } from '@/offline/media/captures';
 import { sweepUnsentFiles } from '@/offline/media/sweep';
+import { outbox } from '@/offline/outbox/outbox';
 import { keepDraft } from '@/store/drafts.store';
 import { startNew } from '@/utils/drafts/draft';
 import { stubRoute } from '../../../test/api';
 import { press, restart } from '../../../test/details';
 import { aService } from '../../../test/fixtures';
 import { registerPhone, renderScreen } from '../../../test/render';
+import { SignatureScreen } from '../media/SignatureScreen';
 import { UnsentWorkScreen } from './UnsentWorkScreen';
 
 const show = () => renderScreen('UnsentWork', UnsentWorkScreen, undefined);
@@ -53,4 +56,18 @@ test('a refused draft and its photo can be shared out', async () => {
   expect(shareText).toHaveBeenCalledWith('New job\nSummary: Leak');
   await press('Share photo 1');
   await waitFor(() => expect(files.share).toHaveBeenCalledTimes(1));
+});
+
+test('a screen without the banner still tells of failed work, and leads to it', async () => {
+  await registerPhone();
+  stubRoute(routes.postComment, () => Promise.reject(new Problem('item_unavailable')));
+  await outbox.queueComment('JOB-2', 'Belt replaced');
+  await renderScreen(
+    'Signature',
+    SignatureScreen,
+    { itemId: 'JOB-1' },
+    { reaches: ['UnsentWork'] },
+  );
+  await press('1 change not sent');
+  expect(navigationRef.getCurrentRoute()?.name).toBe('UnsentWork');
 });

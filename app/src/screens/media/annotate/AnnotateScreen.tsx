@@ -8,6 +8,7 @@ import { DrawingSurface } from '@/components/media/drawing/DrawingSurface';
 import type { Tool } from '@/components/media/drawing/marks';
 import { useMarks } from '@/components/media/drawing/useMarks';
 import { useSnapshot } from '@/components/media/drawing/useSnapshot';
+import { FailedWorkButton } from '@/components/offline/FailedWorkButton';
 import { Button } from '@/components/ui/Button';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { IconButton } from '@/components/ui/IconButton';
@@ -74,12 +75,15 @@ export function AnnotateScreen({ navigation, route }: ScreenProps<'Annotate'>) {
       // A banner that came or went would move the photo under the finger.
       banner={false}
       actions={
-        <IconButton
-          icon="arrow-undo-outline"
-          label={t('media.undo')}
-          disabled={isBlank}
-          onPress={undo}
-        />
+        <>
+          <FailedWorkButton />
+          <IconButton
+            icon="arrow-undo-outline"
+            label={t('media.undo')}
+            disabled={isBlank}
+            onPress={undo}
+          />
+        </>
       }
       footer={
         <>

@@ -6,6 +6,7 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { FailedWorkButton } from '@/components/offline/FailedWorkButton';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Typography } from '@/components/ui/Typography';
@@ -102,7 +103,7 @@ export function CameraScreen({ navigation, route }: ScreenProps<'Camera'>) {
         <ModeSwitch mode={mode} disabled={!!filming || isSaving} onChange={setMode} />
       )}
       <View style={[styles.bar, styles.foot]}>
-        <View style={styles.slot} />
+        <View style={styles.slot}>{!filming && <FailedWorkButton />}</View>
         <Shutter does={press} isBusy={isSaving} disabled={!isReady} onPress={presses[press]} />
         <IconButton
           {...ON_STAGE}
