@@ -19,6 +19,8 @@ const upload = (type: 'photo' | 'video', annotatedFrom?: string): OpContent => (
 async function startOutbox(stored = new Map<string, string>()) {
   const world = { hasNetwork: true, outcomeOf: (_op: OutboxOp): Outcome => 'sent' };
   const tried: string[] = [];
+  const session = new AbortController();
+  const cleanUp = jest.fn(async () => undefined);
   const queue = createQueue(memoryFolder(stored), Date.now);
   const runner = createRunner({
     queue,
@@ -27,13 +29,13 @@ async function startOutbox(stored = new Map<string, string>()) {
       const outcome = world.outcomeOf(op);
       if (outcome === 'hangs') await new Promise(() => undefined);
       if (outcome !== 'sent') throw outcome;
-      return { cleanUp: async () => undefined };
+      return { cleanUp };
     },
     failureOf: (cause) =>
       cause === 'signed out' ? undefined : ({ cause, message: '' } as OutboxFailure),
     hasNetwork: () => world.hasNetwork,
     retryDelaysMs: RETRY_DELAYS_MS,
-    closed: new AbortController().signal,
+    closed: session.signal,
   });
   await queue.load(0);
 
@@ -42,7 +44,7 @@ async function startOutbox(stored = new Map<string, string>()) {
     await queue.add({ ...content, id, itemId: 'JOB-1', moment });
     await wait(0);
   }
-  return { world, tried, queue, runner, add };
+  return { world, tried, queue, runner, add, session, cleanUp };
 }
 
 const wait = (ms: number) => jest.advanceTimersByTimeAsync(ms);
@@ -150,6 +152,17 @@ test('an ended session costs no attempt, and the work is there at the next start
   await wait(3_600_000);
   expect([tried, queue.ops()]).toMatchObject([['a'], [{ state: 'pending', attempts: 0 }]]);
   expect((await startOutbox(stored)).tried).toEqual(['a']);
+});
+
+test('an upload that arrives as its session ends keeps its file for the repeat', async () => {
+  const { world, add, session, cleanUp } = await startOutbox();
+  await add('first', upload('photo'));
+  world.outcomeOf = () => {
+    session.abort();
+    return 'sent';
+  };
+  await add('second', upload('photo'));
+  expect(cleanUp).toHaveBeenCalledTimes(1);
 });
 
 test('leaves alone, and lists, what it cannot read', async () => {

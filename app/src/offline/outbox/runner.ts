@@ -73,7 +73,8 @@ export function createRunner(options: RunnerOptions) {
       const { cleanUp } = await deliverWatched(op);
       const replaced = queue.ops().filter((earlier) => isReplacedBy(earlier, op));
       await queue.remove([...replaced, op].map(({ id }) => id));
-      await cleanUp();
+      // Once the session has ended the record stays, and its repeat needs the file.
+      if (!closed.aborted) await cleanUp();
     } catch (error) {
       if (!closed.aborted && queue.find(op.id)) recordFailure(op, error);
     }
