@@ -6,7 +6,7 @@ import { allDrafts } from '@/store/drafts.store';
 import { startNew } from '@/utils/drafts/draft';
 import { stubRoute } from '../../../test/api';
 import { press, restart } from '../../../test/details';
-import { aConfig, anItem } from '../../../test/fixtures';
+import { aConfig, aService, anItem } from '../../../test/fixtures';
 import { ITEM, queuedPayloads } from '../../../test/media';
 import { registerPhone, renderScreen } from '../../../test/render';
 import { sendDraft } from '../drafts/sendDraft';
@@ -43,7 +43,8 @@ test('photos that are still being added when their draft is saved reach the new 
 });
 
 test('a kill behind the gallery of an untouched form leaves a draft for its photos', async () => {
-  const adapters = await registerPhone();
+  const config = aConfig({ services: [aService({ photosOnCreate: true })] });
+  const adapters = await registerPhone({ config });
   await renderScreen('NewItem', NewItemScreen, { serviceId: 'jobs' });
   await press('Gallery');
   await waitFor(() => expect(launchImageLibraryAsync).toHaveBeenCalled());

@@ -31,7 +31,7 @@ function NewItemForm({ service, params }: Props) {
         </ButtonRow>
       }
     >
-      {service.grants.contribute.length > 0 && (
+      {service.photosOnCreate && service.grants.contribute.length > 0 && (
         <DraftPhotos draftId={draftId} storeDraft={storeDraft} />
       )}
       <FieldGroups form={form} isEditable={() => true} isSaving={isSaving} />
