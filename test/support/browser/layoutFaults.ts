@@ -3,6 +3,7 @@ export function layoutFaults(leastTarget: number): string[] {
   const CONTROLS = ['button', 'checkbox', 'radio', 'switch', 'tab', 'link']
     .map((role) => `[role=${role}]`)
     .concat('button', 'input', 'textarea');
+  const PLAN = '[data-testid=plan-viewer]';
   const shown = (selector: string) =>
     [...document.querySelectorAll<HTMLElement>(selector)].filter(
       (element) =>
@@ -15,7 +16,7 @@ export function layoutFaults(leastTarget: number): string[] {
   const movesSideways = (element: HTMLElement | null): boolean =>
     element !== null &&
     (/auto|scroll/.test(getComputedStyle(element).overflowX) ||
-      element.dataset.testid === 'plan-viewer' ||
+      element.matches(PLAN) ||
       movesSideways(element.parentElement));
 
   const faults: string[] = [];
@@ -23,7 +24,9 @@ export function layoutFaults(leastTarget: number): string[] {
   for (const control of controls) {
     const { offsetWidth: width, offsetHeight: height } = control;
     if (!nameOf(control)) faults.push(`No label: ${control.outerHTML.slice(0, 120)}`);
-    if (Math.min(width, height) < leastTarget)
+    // A pin is drawn small, but the plan gives a tap to the nearest one within a full target.
+    const isPin = control.closest(PLAN) !== null;
+    if (!isPin && Math.min(width, height) < leastTarget)
       faults.push(`Only ${width} × ${height}: ${nameOf(control)}`);
   }
   for (const element of [...controls, ...shown('div[dir=auto], h1')]) {
