@@ -1,4 +1,4 @@
-import { MD3DarkTheme, MD3LightTheme, type MD3Theme, configureFonts } from 'react-native-paper';
+import { DefaultTheme, type MD3Theme, configureFonts } from 'react-native-paper';
 import { fonts } from './base';
 import type { Theme } from './palettes';
 
@@ -7,14 +7,15 @@ const paperFonts = configureFonts({
   config: { fontFamily: fonts.regular, fontWeight: 'normal', letterSpacing: 0 },
 });
 
+/** Importing `MD3DarkTheme` would bring all of Paper into a release, past its Babel plugin. */
 export function toPaperTheme({ dark, colors }: Theme): MD3Theme {
-  const base = dark ? MD3DarkTheme : MD3LightTheme;
   const { surface } = colors;
   return {
-    ...base,
+    ...DefaultTheme,
+    dark,
     fonts: paperFonts,
     colors: {
-      ...base.colors,
+      ...DefaultTheme.colors,
       primary: colors.tint,
       onPrimary: surface,
       primaryContainer: colors.well,
@@ -27,6 +28,8 @@ export function toPaperTheme({ dark, colors }: Theme): MD3Theme {
       onSurface: colors.text,
       surfaceVariant: colors.readOnly,
       onSurfaceVariant: colors.muted,
+      surfaceDisabled: colors.border,
+      onSurfaceDisabled: colors.muted,
       outline: colors.outline,
       outlineVariant: colors.border,
       error: colors.dangerText,
