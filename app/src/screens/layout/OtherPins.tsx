@@ -19,6 +19,7 @@ export const OtherPins = memo(function OtherPins({ pins, onActivate }: Props) {
       x={x}
       y={y}
       color="marker"
+      size="small"
       faint={closed}
       role="button"
       aria-label={t('place.layout.otherPin', { title, itemId })}
