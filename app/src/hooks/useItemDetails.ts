@@ -8,6 +8,12 @@ import { useConfigStore } from '@/store/config.store';
 import { useWorkspace } from '@/store/workspace.store';
 import { useManualRefresh } from './useManualRefresh';
 
+/** What is in memory of an item. It asks for nothing, and does not hear of unsent work. */
+export function useEntry(itemId: string) {
+  const { items } = useWorkspace();
+  return useStore(items.versions, () => items.peek(itemId));
+}
+
 /** The phone's copy of an item with the user's unsent work over it, refreshed behind. */
 export function useItemDetails(itemId: string) {
   const workspace = useWorkspace();
@@ -29,7 +35,7 @@ export function useItemDetails(itemId: string) {
     refetchOnMount: false,
   });
 
-  const entry = useStore(items.versions, () => items.peek(itemId));
+  const entry = useEntry(itemId);
   const ops = useStore(
     queue.state,
     useShallow((state) => state.ops.filter((op) => op.itemId === itemId)),

@@ -2,13 +2,13 @@ import { type TemplateContext, fillValues } from '@pindocket/contract';
 import { useRuleContext, useService } from '@/store/config.store';
 import { titlesFrom } from '@/utils/itemWords';
 import { useAppNavigation } from './useAppNavigation';
-import { useItemDetails } from './useItemDetails';
+import { useEntry } from './useItemDetails';
 
 /** Opens a new job filled in from the item and its failed check, where the service offers one. */
 export function useRemedialJob(itemId: string) {
   const navigation = useAppNavigation();
   const context = useRuleContext();
-  const item = useItemDetails(itemId).details?.item;
+  const item = useEntry(itemId)?.item;
   const template = useService(item?.serviceId)?.remedial;
   const target = useService(template?.serviceId);
   if (!item || !template || !target) return undefined;

@@ -1,4 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { memo } from 'react';
 import { type ColorName, useTheme } from '@/theme';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
@@ -20,7 +21,7 @@ interface Props {
 }
 
 /** Always decoration: the control around it carries the label. */
-export function Icon({ name, size = 22, color = 'tint', tint }: Props) {
+export const Icon = memo(function Icon({ name, size = 22, color = 'tint', tint }: Props) {
   const { colors } = useTheme();
   return <Ionicons aria-hidden name={name} size={size} color={tint ?? colors[color]} />;
-}
+});

@@ -13,11 +13,12 @@ export function Typography({ variant = 'body', color = 'text', centered, style, 
     <Text
       maxFontSizeMultiplier={2}
       {...text}
-      style={[typeScale[variant], { color: colors[color] }, centered && styles.centered, style]}
+      style={[styles[variant], { color: colors[color] }, centered && styles.centered, style]}
     />
   );
 }
 
 const styles = StyleSheet.create({
+  ...typeScale,
   centered: { textAlign: 'center' },
 });

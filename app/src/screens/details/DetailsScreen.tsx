@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { DeferredWhenCovered } from '@/components/DeferredWhenCovered';
 import { DraftCards } from '@/components/drafts/DraftCards';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
@@ -19,13 +20,9 @@ export function DetailsScreen({ route }: ScreenProps<'Details'>) {
 
   if (details && service && !loading.isUnavailable) {
     return (
-      <ItemPage
-        key={itemId}
-        service={service}
-        details={details}
-        loading={loading}
-        actionId={actionId}
-      />
+      <DeferredWhenCovered key={itemId}>
+        <ItemPage service={service} details={details} loading={loading} actionId={actionId} />
+      </DeferredWhenCovered>
     );
   }
 
