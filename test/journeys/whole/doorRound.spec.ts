@@ -126,6 +126,11 @@ test('a scheduled round of 80 doors is walked offline by scanning, sent from one
     await details.button(`Send all ${WALKED + 2} drafts`).tap();
     const timeout = 30_000 + WALKED * 3000;
     await expect(phone.getByText('Everything is sent')).toBeVisible({ timeout });
+    const { messages } = await (await site.phoneOf('duty')).ok(routes.listInbox);
+    expect(messages.slice(0, 2).map(({ body }) => body)).toEqual([
+      'Failed check: Seals are whole and unpainted',
+      'Failed check: Closes and latches from any angle',
+    ]);
   });
 
   function expectTrueTime(name: string, capturedAt: string, arrivedAt: string) {
