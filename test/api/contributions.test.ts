@@ -136,6 +136,8 @@ describe.each(BACKENDS)('comments and checklists on %s', (kind) => {
     const closed = (await mate.act(job, 'close', { reason: 'Done' })).body.item;
     expect((await tick(tech, job, { done: true })).body.code).toBe('item_closed');
     expect((await tick(tech, job, { done: true, ageMs: 10 * MINUTE })).body.late).toBe(true);
+    await tick(mate, job, { done: false, ageMs: 60 * MINUTE });
+    expect((await historyOf(job))[0].label).toMatch(/\(late, superseded\)$/);
     expect((await comment(tech, job, { text: 'Photo to follow' })).body.late).toBe(true);
     expect((await tick(tech, job, { done: false })).body.code).toBe('item_closed');
 

@@ -68,11 +68,12 @@ export async function setChecklistEntry(
 
   const { receivedAt, capturedAt } = timesOf(ageMs);
   checkMadeWhileOpen(opened.item, capturedAt);
+  const late = !!opened.item.closedAt;
   if (isSuperseded(stored.internal, capturedAt, userId)) {
     // A failure that a colleague's later pass replaced still belongs in the record.
     await recordContribution(work, opened, {
       kind: 'checklist',
-      label: `${before.text} (superseded)`,
+      label: `${before.text} (${late ? 'late, ' : ''}superseded)`,
       changes: changesBetween(RECORDED, {}, inWords(answer)),
     });
     return before;
@@ -85,7 +86,7 @@ export async function setChecklistEntry(
     doneByName: answer.done ? actor.installation.nameOf(userId) : undefined,
     doneAt: answer.done ? capturedAt : undefined,
     receivedAt,
-    late: !!opened.item.closedAt,
+    late,
   };
   const internal = { changedAt: capturedAt, changedBy: userId };
   await stores.parts.put('checklist', [{ record: entry, internal }]);
