@@ -10,6 +10,7 @@ import { useRuleContext, useService } from '@/store/config.store';
 import { useItemDrafts } from '@/store/drafts.store';
 import { spacing } from '@/theme';
 import { formatNearDay, formatValue } from '@/utils/format';
+import { WarningPill } from './WarningPill';
 
 /** The list fields in words. The first date goes in the corner, and the rest follow the ID. */
 function summarise(item: DataItem, service: ServiceConfig | undefined, today: string) {
@@ -32,10 +33,10 @@ function summarise(item: DataItem, service: ServiceConfig | undefined, today: st
   return { corner, subtitle: parts.join(' · ') };
 }
 
-/** Tells a job that was finished with no signal from one that is still to do. */
-function DraftPill({ itemId }: { itemId: string }) {
-  const last = useItemDrafts(itemId).at(-1);
-  if (!last) return null;
+/** A draft outranks a warning, as it tells a job finished with no signal from one still to do. */
+function SecondPill({ item }: { item: DataItem }) {
+  const last = useItemDrafts(item.id).at(-1);
+  if (!last) return <WarningPill item={item} />;
   const name = last.kind === 'action' ? last.action.label : t('details.drafts.changes');
   return <StatusPill label={t('details.drafts.card', { name })} tone="warning" />;
 }
@@ -52,7 +53,7 @@ export const ItemCard = memo(function ItemCard({ item, onPress }: Props) {
     <Card testID={`item-${item.id}`} onPress={() => onPress(item)} style={styles.card}>
       <View style={styles.head}>
         <StatusPill label={item.status} tone={toneOf(service, item.status)} />
-        <DraftPill itemId={item.id} />
+        <SecondPill item={item} />
         <Typography variant="small" color="muted" numberOfLines={1} style={styles.corner}>
           {corner}
         </Typography>
@@ -74,11 +75,13 @@ const styles = StyleSheet.create({
   card: { paddingVertical: 14 },
   head: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.sm,
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
     marginBottom: spacing.sm,
   },
-  corner: { flex: 1, textAlign: 'right' },
+  corner: { flexShrink: 1, marginStart: 'auto' },
   foot: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginTop: 2 },
   subtitle: { flex: 1 },
 });

@@ -5,7 +5,6 @@ import { Sheet } from '@/components/sheets/Sheet';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { TextField } from '@/components/ui/TextField';
-import { Typography } from '@/components/ui/Typography';
 
 export type AfterNote = 'done' | 'clear' | 'remedial';
 
@@ -21,10 +20,10 @@ export function NoteSheet({ entry, offersRemedial, onType, onClose }: Props) {
   const [note, setNote] = useState(entry.note ?? '');
   const hasFailed = entry.result === 'fail';
   return (
-    <Sheet title={t(hasFailed ? 'talk.checklist.failedTitle' : 'talk.checklist.note')}>
-      <Typography color="muted" numberOfLines={2}>
-        {entry.text}
-      </Typography>
+    <Sheet
+      title={t(hasFailed ? 'talk.checklist.failedTitle' : 'talk.checklist.note')}
+      subtitle={entry.text}
+    >
       <TextField
         autoFocus
         multiline

@@ -86,7 +86,7 @@ export function Sheet({ title, subtitle, children, footer, tall, flush }: Props)
                   {title}
                 </Typography>
                 {subtitle ? (
-                  <Typography variant="small" color="muted">
+                  <Typography variant="small" color="muted" numberOfLines={3}>
                     {subtitle}
                   </Typography>
                 ) : null}

@@ -36,6 +36,7 @@ export function CommentsScreen({ route }: ScreenProps<'Comments'>) {
   return (
     <Screen
       title={t('talk.comments.title')}
+      subtitle={itemId}
       footer={
         mayWrite ? <Composer onSend={send} /> : <Notice message={t('talk.comments.readOnly')} />
       }

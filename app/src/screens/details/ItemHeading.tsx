@@ -1,6 +1,7 @@
 import type { DataItem, ServiceConfig } from '@pindocket/contract';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { WarningPill } from '@/components/WarningPill';
 import { StatusPill, toneOf } from '@/components/ui/StatusPill';
 import { Typography } from '@/components/ui/Typography';
 import { spacing } from '@/theme';
@@ -21,7 +22,8 @@ export function ItemHeading({ service, item }: Props) {
     <View testID="item-heading">
       <View style={styles.state}>
         <StatusPill label={item.status} tone={toneOf(service, item.status)} />
-        <Typography variant="small" color="muted">
+        <WarningPill item={item} />
+        <Typography variant="small" color="muted" style={styles.updated}>
           {t('details.updated', { when: formatWhen(item.updatedAt) })}
         </Typography>
       </View>
@@ -45,9 +47,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
     gap: spacing.sm,
     marginBottom: spacing.sm,
   },
+  updated: { marginStart: 'auto' },
   about: { marginTop: 2 },
 });

@@ -76,6 +76,7 @@ export function PinEditor({ details }: Props) {
   return (
     <Screen
       title={plan.name}
+      subtitle={item.id}
       ground="well"
       actions={
         layouts.length > 1 && (
