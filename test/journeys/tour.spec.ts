@@ -127,6 +127,7 @@ test.describe('every screen is legible, labelled, large enough to tap and fits 3
     await inspect(page, 'comments-offline');
     await details.back();
     await visit(page, /^Checklist, /, 'checklist-offline', 'Back');
+    await visit(page, 'History', 'history-offline', 'Back');
     await details.field('Priority').fill('1');
     await visit(page, 'Save', 'edit-offline', 'Keep as draft');
     await details.banner.tap();

@@ -24,24 +24,27 @@ const comeToRest = (page: Page) =>
       }),
   );
 
-async function paint(page: Page, colorScheme: 'light' | 'dark') {
-  await page.emulateMedia({ colorScheme });
-  await comeToRest(page);
-}
-
-async function seriousFaults(axe: AxeBuilder, scheme: string) {
-  const { violations } = await axe.setLegacyMode().analyze();
+async function seriousFaults(page: Page, runOnly?: string[]) {
+  const { hasAxe, hasModal } = await page.evaluate(
+    (modal) => ({ hasAxe: 'axe' in window, hasModal: !!document.querySelector(modal) }),
+    MODAL,
+  );
+  // Sending axe to the page takes longer than running it, so it goes once.
+  const { violations } = await new AxeBuilder({ page, axeSource: hasAxe ? ';' : undefined })
+    .setLegacyMode()
+    // What lies under the scrim of a sheet or dialog is dimmed on purpose.
+    .include(hasModal ? MODAL : 'html')
+    .options({ runOnly, resultTypes: ['violations'] })
+    .analyze();
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .flatMap(({ id, nodes }) =>
-      nodes.map((node) => `${id} in ${scheme}: ${node.html} ${node.failureSummary}`),
-    );
+    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html} ${node.failureSummary}`));
 }
 
 /** A browser has no setting for type size that reaches the app, so a style sheet stands in for it. */
 async function enlargeType(page: Page) {
   const content = await page.evaluate((scale) => {
-    const texts = document.querySelectorAll<HTMLElement>('[dir=auto]');
+    const texts = document.querySelectorAll<HTMLElement>('[dir=auto], span');
     return [...texts]
       .map((text) => ({ text, style: getComputedStyle(text) }))
       .filter(({ style }) => style.fontFamily.includes('Poppins'))
@@ -58,34 +61,41 @@ async function enlargeType(page: Page) {
   return () => sheet.evaluate((element: Element) => element.remove());
 }
 
-/** Holds what is on a small phone to the rules of access. With TOUR_PICTURES, saves it there too. */
-export async function inspect(page: Page, name: string, { leastTarget = 48 } = {}) {
-  const folder = process.env.TOUR_PICTURES;
-  const save = (variant: string) =>
-    comeToRest(page).then(() => page.screenshot({ path: join(folder, variant, `${name}.png`) }));
+const isDark = (page: Page) =>
+  page.evaluate(() => matchMedia('(prefers-color-scheme: dark)').matches);
 
-  await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
-  await comeToRest(page);
-  // What lies under the scrim of a sheet or dialog is dimmed on purpose.
-  const front = (await page.locator(MODAL).count()) > 0 ? MODAL : 'html';
-  const axe = () =>
-    new AxeBuilder({ page }).include(front).options({ resultTypes: ['violations'] });
-  const faults = await page.evaluate(layoutFaults, leastTarget);
-  faults.push(...(await seriousFaults(axe(), 'light')));
-  if (folder) {
-    await save('320-light');
+async function savePictures(page: Page, name: string) {
+  const folder = process.env.TOUR_PICTURES;
+  if (!folder) return;
+  const scheme = (await isDark(page)) ? 'dark' : 'light';
+  async function save(variant: string) {
+    await comeToRest(page);
+    await page.screenshot({ path: join(folder, variant, `${name}.png`) });
+  }
+
+  await save(`320-${scheme}`);
+  if (scheme === 'light') {
     const restoreType = await enlargeType(page);
     await save('320-large-type');
     await restoreType();
   }
+  await page.setViewportSize(LARGE_PHONE.viewport);
+  await save(`430-${scheme}`);
+  await page.setViewportSize(SMALL_PHONE.viewport);
+}
 
-  await paint(page, 'dark');
-  faults.push(...(await seriousFaults(axe().withRules('color-contrast'), 'dark')));
-  if (folder) {
-    await page.setViewportSize(LARGE_PHONE.viewport);
-    await save('430-dark');
-    await page.setViewportSize(SMALL_PHONE.viewport);
-  }
-  await paint(page, 'light');
+/** Holds what is on a small phone to the rules of access. With TOUR_PICTURES, saves it there too. */
+export async function inspect(page: Page, name: string, { leastTarget = 48 } = {}) {
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
+  await comeToRest(page);
+  const faults = await page.evaluate(layoutFaults, leastTarget);
+  faults.push(...(await seriousFaults(page)));
+  await savePictures(page, name);
+
+  // Light and dark differ only in colour. The next screen starts in the scheme that this one ends in.
+  await page.emulateMedia({ colorScheme: (await isDark(page)) ? 'light' : 'dark' });
+  await comeToRest(page);
+  faults.push(...(await seriousFaults(page, ['color-contrast'])));
+  await savePictures(page, name);
   expect.soft(faults, name).toEqual([]);
 }
