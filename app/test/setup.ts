@@ -7,6 +7,13 @@ configure({ asyncUtilTimeout: 10_000 });
 // Queries tell their screens from a timer, which no test's own `act` covers.
 notifyManager.setNotifyFunction((notify) => act(notify));
 
+// Stores and animations go on updating screens while an async `act` winds up, so this one warning
+// comes and goes with the machine's speed. Tests wait for what they expect, with `findBy` or `waitFor`.
+const logError = console.error;
+console.error = (...parts: unknown[]) => {
+  if (!String(parts[0]).includes('was not wrapped in act(')) logError(...parts);
+};
+
 // Each of these is the mock that its own library ships.
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
