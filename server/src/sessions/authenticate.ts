@@ -21,13 +21,19 @@ interface Credential {
   token: string;
 }
 
+/** Over plain HTTP, and in older browsers, only `Origin` tells which page a request comes from. */
+function isFromAnotherOrigin({ headers, host }: FastifyRequest): boolean {
+  const { 'sec-fetch-site': site, origin } = headers;
+  return site ? site !== 'same-origin' : !!origin && !origin.endsWith(`://${host}`);
+}
+
 function credentialOf(request: FastifyRequest, access: Access): Credential | undefined {
-  const { authorization, cookie, 'sec-fetch-site': site = 'same-origin' } = request.headers;
+  const { authorization, cookie } = request.headers;
   if (authorization && (access === 'phone' || access === 'member')) {
     return { kind: 'phone', token: authorization.replace(/^Bearer /i, '') };
   }
   // SameSite lets a sibling subdomain's page send the cookie, so writes check the origin as well.
-  const isForeignWrite = request.method !== 'GET' && site !== 'same-origin';
+  const isForeignWrite = request.method !== 'GET' && isFromAnotherOrigin(request);
   if (!cookie || access === 'phone' || isForeignWrite) return undefined;
   const token = fastifyCookie.parse(cookie)[CONSOLE_COOKIE];
   return token ? { kind: 'console', token } : undefined;
