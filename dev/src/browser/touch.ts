@@ -1,4 +1,4 @@
-import type { Locator, Page } from '@playwright/test';
+import type { CDPSession, Locator, Page } from '@playwright/test';
 
 export interface Point {
   x: number;
@@ -16,13 +16,17 @@ export async function pointIn(element: Locator, { x, y }: Point): Promise<Point>
 
 export const distanceBetween = (a: Point, b: Point): number => Math.hypot(a.x - b.x, a.y - b.y);
 
+// Opening or closing a session is work for the page, which a timed touch must not pay for.
+const sessions = new WeakMap<Page, CDPSession>();
+
 /** Puts real fingers on the screen, and lifts them once `during` has finished. */
 export async function touch(
   page: Page,
   fingers: Point[],
   during: (moveTo: (fingers: Point[]) => Promise<unknown>) => Promise<unknown>,
 ): Promise<void> {
-  const browser = await page.context().newCDPSession(page);
+  const browser = sessions.get(page) ?? (await page.context().newCDPSession(page));
+  sessions.set(page, browser);
   const send = (type: 'touchStart' | 'touchMove' | 'touchEnd', points: Point[]) =>
     browser.send('Input.dispatchTouchEvent', {
       type,
@@ -31,7 +35,6 @@ export async function touch(
   await send('touchStart', fingers);
   await during((points) => send('touchMove', points));
   await send('touchEnd', []);
-  await browser.detach();
 }
 
 /** Moves two fingers, one on each side of a point, from one gap to another. */
