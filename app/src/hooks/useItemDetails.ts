@@ -4,20 +4,21 @@ import { useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { detailsKey, fetchDetails, serviceOfItem, showDetails } from '@/offline/items';
-import { useConfigStore } from '@/store/config.store';
+import { useConfigStore, useService } from '@/store/config.store';
 import { useWorkspace } from '@/store/workspace.store';
 import { useManualRefresh } from './useManualRefresh';
 
-/** What is in memory of an item. It asks for nothing, and does not hear of unsent work. */
+/** What is in memory of an item, without unsent work, while the user may read its service. */
 export function useEntry(itemId: string) {
   const { items } = useWorkspace();
-  return useStore(items.versions, () => items.peek(itemId));
+  const entry = useStore(items.versions, () => items.peek(itemId));
+  return useService(entry?.item.serviceId) && entry;
 }
 
-/** The phone's copy of an item with the user's unsent work over it, refreshed behind. */
-export function useItemDetails(itemId: string) {
+/** Reads an item from storage and refreshes it behind, and says how that is going. */
+export function useItemFetch(itemId: string) {
   const workspace = useWorkspace();
-  const { items, queue } = workspace;
+  const { items } = workspace;
   const config = useConfigStore((state) => state.config);
   const serviceId = serviceOfItem(config, itemId)?.id;
 
@@ -36,20 +37,11 @@ export function useItemDetails(itemId: string) {
   });
 
   const entry = useEntry(itemId);
-  const ops = useStore(
-    queue.state,
-    useShallow((state) => state.ops.filter((op) => op.itemId === itemId)),
-  );
-  const details = useMemo(
-    () => (config && entry ? showDetails(config, entry, ops) : undefined),
-    [config, entry, ops],
-  );
-  const isLoading = !details && (remote.isFetching || stored.isPending);
+  const isLoading = !entry && (remote.isFetching || stored.isPending);
   const isRefused = remote.error instanceof Problem && remote.error.code === 'item_unavailable';
-  const hasLeftThePhone = !details && !isLoading && remote.isSuccess;
+  const hasLeftThePhone = !entry && !isLoading && remote.isSuccess;
 
   return {
-    details,
     /** Whether the comments, checklist, team and attachments are known, and not just the record. */
     hasParts: entry?.parts !== undefined,
     isLoading,
@@ -57,4 +49,23 @@ export function useItemDetails(itemId: string) {
     isUnavailable: isRefused || hasLeftThePhone,
     ...useManualRefresh(remote.refetch),
   };
+}
+
+/** What is in memory of an item, with the user's unsent work over it. */
+export function useShownDetails(itemId: string) {
+  const { queue } = useWorkspace();
+  const config = useConfigStore((state) => state.config);
+  const entry = useEntry(itemId);
+  const ops = useStore(
+    queue.state,
+    useShallow((state) => state.ops.filter((op) => op.itemId === itemId)),
+  );
+  return useMemo(
+    () => (config && entry ? showDetails(config, entry, ops) : undefined),
+    [config, entry, ops],
+  );
+}
+
+export function useItemDetails(itemId: string) {
+  return { ...useItemFetch(itemId), details: useShownDetails(itemId) };
 }
