@@ -24,8 +24,11 @@ export interface Stores {
   schedules: ScheduleStore;
   jobs: JobStore;
   signals: Signals;
-  /** All of the work's writes happen, or none. Inside a transaction, it joins that one. */
-  transaction<Result>(work: (stores: Stores) => Promise<Result>): Promise<Result>;
+  /**
+   * All of the work's writes happen, or none. Inside a transaction, it joins that one. Given the
+   * configuration's version, it throws `OutdatedConfiguration` where that is no longer in force.
+   */
+  transaction<Result>(work: (stores: Stores) => Promise<Result>, version?: number): Promise<Result>;
   /** Runs as the transaction's last step, or at once outside one. */
   beforeCommit(step: () => Promise<void>): Promise<void>;
   /** Runs once the transaction has committed, or at once outside one. */

@@ -1,5 +1,7 @@
-import { routes } from '@pindocket/contract';
-import { afterEach, beforeEach, describe, expect, test } from 'vitest';
+import { configurationChangeSchema, routes } from '@pindocket/contract';
+import { applyConfiguration } from '@pindocket/server/configuration/changeConfiguration';
+import pg from 'pg';
+import { afterEach, beforeEach, describe, expect, onTestFinished, test } from 'vitest';
 import { site } from '../support/site';
 import { BACKENDS, startTestServer } from '../support/testServer';
 
@@ -144,4 +146,25 @@ describe.each(BACKENDS)('the configuration on %s', (kind) => {
       code: 'last_administrator',
     });
   });
+});
+
+test('a write that meets a change of its service follows the new rules', async () => {
+  const server = await startTestServer();
+  const database = new pg.Pool({ connectionString: server.backend.settings.databaseUrl });
+  onTestFinished(() => database.end().then(server.stop));
+  const tech = await server.phoneOf('tech7');
+  const { services } = configurationChangeSchema.parse(site());
+  services[1].statuses[0].name = 'Live';
+
+  const waiting =
+    "select from pg_stat_activity where datname = current_database() and wait_event = 'advisory'";
+  let created;
+  await server.backend.stores.transaction(async (stores) => {
+    await applyConfiguration(stores, { services });
+    created = tech.create('assets', { name: 'Pump' });
+    await expect
+      .poll(async () => (await database.query(waiting)).rowCount, { timeout: 20_000 })
+      .toBe(1);
+  });
+  expect((await created).status).toBe('Live');
 });

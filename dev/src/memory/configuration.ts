@@ -11,6 +11,8 @@ export function configurationInMemory(open: OpenTable): ConfigurationStore {
   return {
     version: async () => stored().version,
     load: async () => stored(),
+    // Transactions already take turns here.
+    holdWritersOff: async () => undefined,
     save: async ({ version, configuration }) => table.set('current', { version, configuration }),
   };
 }

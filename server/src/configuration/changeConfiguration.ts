@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { type ConfigurationChange, Problem } from '@pindocket/contract';
 import { systemActor } from '../rights/actor';
 import { revokeSessions } from '../sessions/sessions';
@@ -34,6 +35,9 @@ export function changeConfiguration(
     checkConfiguration(configuration);
     if (hasAdministrator(before.configuration) && !hasAdministrator(configuration)) {
       throw new Problem('last_administrator');
+    }
+    if (!isDeepStrictEqual(configuration.services, before.configuration.services)) {
+      await stores.configuration.holdWritersOff();
     }
     await checkStranding(stores, before.configuration, configuration);
 

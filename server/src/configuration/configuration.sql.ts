@@ -1,6 +1,15 @@
+import { sql } from 'kysely';
 import { jsonb } from '../database/connect';
 import type { Database } from '../database/tables';
 import { type ConfigurationStore, EMPTY_CONFIGURATION } from './configuration.store';
+
+const SERVICES_LOCK = sql`hashtext('pindocket services')`;
+
+/** Keeps the services as they are until the transaction ends, then reads the version in force. */
+export const HOLD_SERVICES = [
+  sql`select pg_advisory_xact_lock_shared(${SERVICES_LOCK})`,
+  sql`select version from configuration`,
+];
 
 export const configurationSql = (db: Database): ConfigurationStore => ({
   async version() {
@@ -16,6 +25,10 @@ export const configurationSql = (db: Database): ConfigurationStore => ({
       .$if(lock === 'share', (query) => query.forShare())
       .executeTakeFirstOrThrow();
     return { version, configuration: { ...EMPTY_CONFIGURATION, ...document } };
+  },
+
+  async holdWritersOff() {
+    await sql`select pg_advisory_xact_lock(${SERVICES_LOCK})`.execute(db);
   },
 
   async save({ version, configuration }) {

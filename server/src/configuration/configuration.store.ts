@@ -28,5 +28,10 @@ export interface ConfigurationStore {
   version(): Promise<number>;
   /** `update` is for changing it. `share` holds changes off until a long transaction ends. */
   load(lock?: 'update' | 'share'): Promise<ConfigurationVersion>;
+  /** Waits for the writes that were checked against today's services, and makes later ones wait. */
+  holdWritersOff(): Promise<void>;
   save(next: ConfigurationVersion): Promise<void>;
 }
+
+/** The configuration changed between checking a write and starting it. */
+export class OutdatedConfiguration extends Error {}

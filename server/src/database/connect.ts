@@ -15,12 +15,11 @@ export const PREPARED = sql.raw(PREPARED_MARK);
 export const jsonb = <Value>(value: Value) => sql<Value>`${JSON.stringify(value)}::jsonb`;
 
 function preparing(client: pg.PoolClient): PostgresPoolClient {
-  const query = (text: string, values: unknown[]) =>
-    client.query({
-      text,
-      values,
-      name: text.endsWith(PREPARED_MARK) ? hash('sha1', text) : undefined,
-    });
+  async function query(text: string, values: unknown[]) {
+    const name = text.endsWith(PREPARED_MARK) ? hash('sha1', text) : undefined;
+    // Several statements in one text give a list of results.
+    return [await client.query({ text, values, name })].flat().at(-1);
+  }
   return { query, release: () => client.release() } as unknown as PostgresPoolClient;
 }
 

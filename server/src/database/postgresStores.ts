@@ -1,4 +1,5 @@
-import { configurationSql } from '../configuration/configuration.sql';
+import { HOLD_SERVICES, configurationSql } from '../configuration/configuration.sql';
+import { OutdatedConfiguration } from '../configuration/configuration.store';
 import { historySql } from '../history/history.sql';
 import { messagesSql } from '../inbox/messages.sql';
 import { itemsSql } from '../items/sql/items.sql';
@@ -15,6 +16,7 @@ import { NO_TRANSACTION, commitHooks } from './commitHooks';
 import { isDeadlock } from './failures';
 import type { Database } from './tables';
 import { turnTaker } from './takeTurns';
+import { inTransaction } from './transaction';
 
 const tablesOn = (db: Database) => ({
   configuration: configurationSql(db),
@@ -33,11 +35,13 @@ export function postgresStores(db: Database, queue: JobQueue): Stores {
   const signals = newSignals();
   const takeTurn = turnTaker();
 
-  const transact = <Result>(work: (stores: Stores) => Promise<Result>) =>
-    takeTurn(async (begin) => {
+  const transact = <Result>(work: (stores: Stores) => Promise<Result>, version?: number) =>
+    takeTurn(async (patience) => {
+      const opening = version === undefined ? patience : [...patience, ...HOLD_SERVICES];
       const { hooks, runLastSteps, runEffects } = commitHooks();
-      const result = await db.transaction().execute(async (transaction) => {
-        await begin(transaction);
+      const result = await inTransaction(db, opening, async (transaction, [current]) => {
+        if ((current as { version: number } | undefined)?.version !== version)
+          throw new OutdatedConfiguration();
         const stores: Stores = {
           ...tablesOn(transaction),
           ...hooks,
@@ -59,9 +63,9 @@ export function postgresStores(db: Database, queue: JobQueue): Stores {
     signals,
     jobs: queue.storeOn(db, NO_TRANSACTION),
     // Two items that name each other can deadlock when both are saved at once. The loser goes again.
-    transaction: (work) =>
-      transact(work).catch((error: unknown) => {
-        if (isDeadlock(error)) return transact(work);
+    transaction: (work, version) =>
+      transact(work, version).catch((error: unknown) => {
+        if (isDeadlock(error)) return transact(work, version);
         throw error;
       }),
   };

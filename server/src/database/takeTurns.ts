@@ -1,8 +1,7 @@
 import { setTimeout } from 'node:timers/promises';
 import { Problem } from '@pindocket/contract';
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 import { isLockTimeout } from './failures';
-import type { Database } from './tables';
 
 /** Of the pool's ten connections, this many may wait for a lock for as long as it is held. */
 const PATIENT_TRANSACTIONS = 4;
@@ -11,7 +10,7 @@ const PAUSE_MS = 1000;
 /** Short of the time after which a phone stops listening. */
 const GIVE_UP_MS = 15_000;
 
-type Attempt<Result> = (begin: (transaction: Database) => Promise<unknown>) => Promise<Result>;
+type Attempt<Result> = (opening: RawBuilder<unknown>[]) => Promise<Result>;
 
 /**
  * An import holds the items that it changes until it ends. If everyone who wants one of them waited
@@ -26,10 +25,10 @@ export function turnTaker() {
   ): Promise<Result> {
     if (patient < PATIENT_TRANSACTIONS) {
       patient += 1;
-      return attempt(async () => undefined).finally(() => (patient -= 1));
+      return attempt([]).finally(() => (patient -= 1));
     }
     try {
-      return await attempt((transaction) => BRIEF_WAIT.execute(transaction));
+      return await attempt([BRIEF_WAIT]);
     } catch (error) {
       if (!isLockTimeout(error)) throw error;
     }

@@ -3,6 +3,7 @@ import { API_PREFIX, type ParsedInput, type Route, type RouteAnswer } from '@pin
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
 import type { Backend } from '../backend';
+import { OutdatedConfiguration } from '../configuration/configuration.store';
 import { type InstallationCache, cacheInstallation } from '../configuration/installation';
 import { repeatKeyOf, writeOnce } from '../repeats/writeOnce';
 import type { Work } from '../rights/actor';
@@ -55,11 +56,25 @@ export async function createApi(app: FastifyInstance, backend: Backend): Promise
   // Handlers are typed by the same schemas, and the API tests check every answer against them.
   app.setSerializerCompiler(() => JSON.stringify);
 
-  function callOf(request: FastifyRequest, reply: FastifyReply): Exchange | Call {
+  function callOf(
+    { access }: Route,
+    request: FastifyRequest,
+    reply: FastifyReply,
+  ): Exchange | Call {
     const caller = request.getDecorator<Caller | null>('caller');
     if (!caller) return { request, reply };
     const { actor, session } = caller;
-    const write: Call['write'] = (rule) => writeOnce({ stores, actor }, repeatKeyOf(request), rule);
+    async function write<Answer>(
+      rule: (work: Work) => Promise<Answer>,
+      writer = actor,
+    ): Promise<Answer> {
+      try {
+        return await writeOnce({ stores, actor: writer }, repeatKeyOf(request), rule);
+      } catch (error) {
+        if (!(error instanceof OutdatedConfiguration)) throw error;
+        return write(rule, (await authenticate(request, access, stores, installations)).actor);
+      }
+    }
     return { request, reply, stores, actor, session, write };
   }
 
@@ -83,7 +98,7 @@ export async function createApi(app: FastifyInstance, backend: Backend): Promise
         },
         async handler(request, reply) {
           const { params, query, body } = request;
-          const call = callOf(request, reply);
+          const call = callOf(route, request, reply);
           return handler(...([{ params, query, body }, call] as Parameters<typeof handler>));
         },
       });

@@ -38,7 +38,8 @@ export async function writeOnce<Answer>(
   repeat: RepeatKey | undefined,
   rule: (work: Work) => Promise<Answer>,
 ): Promise<Answer> {
-  if (!repeat) return stores.transaction((transaction) => rule({ stores: transaction, actor }));
+  const { version } = actor.installation;
+  if (!repeat) return stores.transaction((inner) => rule({ stores: inner, actor }), version);
   const { key, fingerprint } = repeat;
   try {
     return await stores.transaction(async (transaction) => {
@@ -46,7 +47,7 @@ export async function writeOnce<Answer>(
       const isFirst = await transaction.repeats.record(actor.userId, key, { fingerprint, answer });
       if (!isFirst) throw new Problem('key_reused');
       return answer;
-    });
+    }, version);
   } catch (error) {
     const first = error instanceof Problem && (await stores.repeats.find(actor.userId, key));
     if (!first) throw error;
