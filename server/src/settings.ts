@@ -20,8 +20,6 @@ const environmentSchema = z.object({
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
 });
 
-export class SettingsError extends Error {}
-
 export type Settings = ReturnType<typeof parseSettings>;
 
 export function parseSettings(environment: Record<string, string | undefined>) {
@@ -29,7 +27,7 @@ export function parseSettings(environment: Record<string, string | undefined>) {
   const { data, error } = environmentSchema.safeParse(Object.fromEntries(given));
   if (error) {
     const lines = error.issues.map(({ path, message }) => `${path.join('.')}: ${message}`);
-    throw new SettingsError([...lines, 'See .env.example for every setting.'].join('\n'));
+    throw new Error([...lines, 'See .env.example for every setting.'].join('\n'));
   }
   return {
     databaseUrl: data.DATABASE_URL,

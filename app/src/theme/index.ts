@@ -2,7 +2,7 @@ import { createContext, use } from 'react';
 import { type Theme, lightTheme } from './palettes';
 
 export * from './base';
-export type { ColorName, Theme } from './palettes';
+export type { ColorName } from './palettes';
 
 export const ActiveTheme = createContext(lightTheme);
 

@@ -49,7 +49,7 @@ const light = {
   dangerText: '#B91C1C',
 };
 
-export type Colors = typeof light;
+type Colors = typeof light;
 export type ColorName = keyof Colors;
 
 const dark: Colors = {

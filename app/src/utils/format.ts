@@ -36,7 +36,7 @@ export const formatTime = dateFormat(CLOCK);
 export const formatDateTime = dateFormat({ ...LONG, ...CLOCK });
 
 /** A calendar day, as "7 Jan 2027". */
-export const formatDay = (day: string): string => (isDay(day) ? longDay(day) : day);
+const formatDay = (day: string): string => (isDay(day) ? longDay(day) : day);
 
 /** A calendar day in the fewest words: "today", "12 Jan" or "3 May 2019". */
 export function formatNearDay(day: string, today: string): string {

@@ -36,7 +36,7 @@ export type ItemPage = z.infer<typeof itemPageSchema>;
 /** Counting stops here, so a count this high means "at least". */
 export const COUNT_CAP = 100;
 
-export const presetCountSchema = z.object({
+const presetCountSchema = z.object({
   serviceId: z.string(),
   presetId: z.string(),
   count: z.int(),

@@ -5,7 +5,7 @@ import { keySchema, nameSchema, textSchema } from './primitives';
 /** The built-in lookup target that lists the installation's users. */
 export const PEOPLE = 'people';
 
-export const FIELD_TYPES = ['text', 'number', 'date', 'lookup', 'choice', 'bool'] as const;
+const FIELD_TYPES = ['text', 'number', 'date', 'lookup', 'choice', 'bool'] as const;
 export type FieldType = (typeof FIELD_TYPES)[number];
 
 export const fieldValueSchema = z.union([textSchema(LIMITS.textLength), z.number(), z.boolean()]);

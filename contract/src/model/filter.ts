@@ -3,10 +3,10 @@ import { LIMITS } from '../limits';
 import { fieldValueSchema } from './field';
 import { keySchema, nameSchema } from './primitives';
 
-export const OPERATORS = ['eq', 'neq', 'contains', 'gt', 'lt', 'between'] as const;
+const OPERATORS = ['eq', 'neq', 'contains', 'gt', 'lt', 'between'] as const;
 export type Operator = (typeof OPERATORS)[number];
 
-export const conditionSchema = z.strictObject({
+const conditionSchema = z.strictObject({
   field: nameSchema,
   op: z.enum(OPERATORS),
   /** `eq null` means "is empty", and `neq null` "is filled in". */
@@ -18,12 +18,11 @@ export const conditionsSchema = z
   .array(conditionSchema)
   .max(LIMITS.conditions, `At most ${LIMITS.conditions} conditions`);
 
-export const filterSchema = z.strictObject({
+const filterSchema = z.strictObject({
   id: z.string(),
   name: nameSchema,
   conditions: conditionsSchema,
 });
-export type Filter = z.infer<typeof filterSchema>;
 
 /** A field's key for ascending order, or the key after a minus sign for descending. */
 export const sortSchema = z.string().regex(/^-?[A-Za-z][\w-]{0,39}$/, 'Name a field');

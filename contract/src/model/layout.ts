@@ -49,4 +49,3 @@ export const positionReportSchema = geoPointSchema.extend({
   accuracy: z.number().min(0).nullable().default(null),
   ageMs: ageSchema.default(0),
 });
-export type PositionReport = z.infer<typeof positionReportSchema>;

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { dataItemSchema } from './item';
 import { keySchema, textSchema } from './primitives';
 
-export const QR_ROUTE_KINDS = ['openItem', 'openService', 'runAction'] as const;
+const QR_ROUTE_KINDS = ['openItem', 'openService', 'runAction'] as const;
 
 export const qrRouteSchema = z.strictObject({
   /**

@@ -3,7 +3,7 @@ import { conditionsSchema } from './filter';
 import { keySchema, nameSchema } from './primitives';
 
 /** `true` covers every item; conditions cover the items that meet them all. */
-export const grantSchema = z.union([z.boolean(), conditionsSchema.min(1, 'Add a condition')]);
+const grantSchema = z.union([z.boolean(), conditionsSchema.min(1, 'Add a condition')]);
 export type Grant = z.infer<typeof grantSchema>;
 
 export const ITEM_RIGHTS = ['read', 'create', 'edit', 'contribute'] as const;
@@ -27,7 +27,7 @@ export const roleSchema = z.strictObject({
 export type Role = z.infer<typeof roleSchema>;
 
 /** The items that meet every condition of any one list. `[]` is none and `[[]]` is all. */
-export const scopeSchema = z.array(conditionsSchema);
+const scopeSchema = z.array(conditionsSchema);
 export type Scope = z.infer<typeof scopeSchema>;
 
 /** All of one user's roles on one service, merged. */

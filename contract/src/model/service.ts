@@ -7,10 +7,10 @@ import { ITEM_KINDS } from './item';
 import { keySchema, nameSchema, textSchema } from './primitives';
 import { serviceGrantsSchema } from './role';
 
-export const TONES = ['neutral', 'info', 'warning', 'danger', 'success'] as const;
+const TONES = ['neutral', 'info', 'warning', 'danger', 'success'] as const;
 export type Tone = (typeof TONES)[number];
 
-export const statusSchema = z.strictObject({
+const statusSchema = z.strictObject({
   name: nameSchema,
   tone: z.enum(TONES).default('neutral'),
   /** Closes the item: no edits or checklist changes until an action leads out of this status. */
@@ -35,7 +35,7 @@ export const actionDefSchema = z.strictObject({
 });
 export type ActionDef = z.infer<typeof actionDefSchema>;
 
-export const pageLinkSchema = z.strictObject({
+const pageLinkSchema = z.strictObject({
   label: nameSchema,
   targetServiceId: keySchema,
   /** Conditions on the target, whose values may be `$item.id` or `$item.<field>`. */
@@ -45,7 +45,7 @@ export const pageLinkSchema = z.strictObject({
 });
 export type PageLink = z.infer<typeof pageLinkSchema>;
 
-export const checklistTemplateSchema = z.strictObject({
+const checklistTemplateSchema = z.strictObject({
   when: conditionsSchema.default([]),
   entries: z
     .array(
@@ -56,13 +56,12 @@ export const checklistTemplateSchema = z.strictObject({
     )
     .max(200),
 });
-export type ChecklistTemplate = z.infer<typeof checklistTemplateSchema>;
 
 /** How to fill in a new item from another. Values may hold placeholders, alone or inside text. */
 export const jobTemplateSchema = z.strictObject({ serviceId: keySchema, values: valuesSchema });
 export type JobTemplate = z.infer<typeof jobTemplateSchema>;
 
-export const notificationRuleSchema = z.strictObject({
+const notificationRuleSchema = z.strictObject({
   on: z.enum(['created', 'assigned']),
   when: conditionsSchema.default([]),
   /** Who hears. Without a role, it is the person whom the item was assigned to. */

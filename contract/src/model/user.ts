@@ -35,4 +35,3 @@ export const registrationSchema = z.object({
   sessionToken: z.string(),
   registeredAt: timestampSchema,
 });
-export type Registration = z.infer<typeof registrationSchema>;

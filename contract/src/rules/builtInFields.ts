@@ -3,7 +3,7 @@ import type { DataItem } from '../model/item';
 import type { ServiceDef } from '../model/service';
 
 /** What every item has, and conditions may name beside its service's fields. */
-export const BUILT_IN_KEYS = ['status', 'id', 'title', 'createdBy'] as const;
+const BUILT_IN_KEYS = ['status', 'id', 'title', 'createdBy'] as const;
 export type BuiltInKey = (typeof BUILT_IN_KEYS)[number];
 
 export type Matchable = Pick<DataItem, BuiltInKey | 'values'>;

@@ -3,7 +3,7 @@ import type { Change, HistoryEntry } from '@pindocket/contract';
 /** Titles are not stored: who may see one is decided when the history is read. */
 export type StoredChange = Omit<Change, 'fromTitle' | 'toTitle'> & { lookupServiceId?: string };
 
-export type NewHistoryEntry = Pick<HistoryEntry, 'kind' | 'at' | 'userId' | 'label'> & {
+type NewHistoryEntry = Pick<HistoryEntry, 'kind' | 'at' | 'userId' | 'label'> & {
   itemId: string;
   changes: StoredChange[];
 };

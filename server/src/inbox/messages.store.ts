@@ -4,7 +4,7 @@ export type MessageContent = Omit<InboxMessage, 'id' | 'read' | 'fromName' | 'it
   fromUserId?: string;
 };
 
-export interface NewMessage {
+interface NewMessage {
   id: string;
   userId: string;
   content: MessageContent;

@@ -32,7 +32,7 @@ export interface PageRequest {
 }
 
 /** An item's new title, or `null` where it was deleted. */
-export interface Retitling {
+interface Retitling {
   id: string;
   title: string | null;
 }

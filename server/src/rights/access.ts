@@ -36,7 +36,7 @@ export function mayRead(actor: Actor, item: DataItem): boolean {
 }
 
 /** The service that an item's ID belongs to, where the actor may use it. */
-export function serviceOfItem(actor: Actor, itemId: string): ServiceConfig | undefined {
+function serviceOfItem(actor: Actor, itemId: string): ServiceConfig | undefined {
   const prefix = readItemId(itemId)?.prefix;
   return [...actor.services.values()].find((service) => service.idPrefix === prefix);
 }

@@ -16,7 +16,7 @@ export interface Transfer {
   onProgress: (fraction: number) => void;
 }
 
-export interface FileUpload extends Transfer {
+interface FileUpload extends Transfer {
   mimeType: string;
   fields: Record<string, string>;
 }

@@ -30,6 +30,9 @@ function checkFields(faults: Faults, fields: readonly FieldDef[], find: FindServ
     if (field.type === 'lookup' && field.lookupServiceId !== PEOPLE) {
       checkServiceId(here.at('lookupServiceId'), find, field.lookupServiceId);
     }
+    if (field.scannable && field.type !== 'text' && field.type !== 'lookup') {
+      here.at('scannable').add('Only a text or a lookup can be scanned');
+    }
     if (field.initial !== undefined) checkValue(here.at('initial'), field, field.initial);
   });
 }
