@@ -132,6 +132,7 @@ test.describe('every screen is legible, labelled, large enough to tap and fits 3
     await visit(page, 'Save', 'edit-offline', 'Keep as draft');
     await details.banner.tap();
     await expect(new OfflinePage(page).change(LONG_TEXT)).toBeVisible();
+    await expect(page.getByText('Kept as a draft')).toBeHidden();
     await inspect(page, 'unsent');
   });
 
@@ -177,6 +178,8 @@ test.describe('every screen is legible, labelled, large enough to tap and fits 3
     await inspect(page, 'request-home');
     await visit(page, 'Requests', 'request-list');
     await visit(page, 'New', 'request-new');
-    await visit(page, 'Save', 'request-faults');
+    await new DetailsPage(page).button('Save').tap();
+    await expect(page.getByRole('alert')).toHaveText('Required');
+    await inspect(page, 'request-faults');
   });
 });

@@ -60,5 +60,5 @@ const styles = StyleSheet.create({
   },
   side: { flexGrow: 1, flexBasis: 0, minWidth: TOUCH_TARGET, flexDirection: 'row' },
   end: { justifyContent: 'flex-end' },
-  titles: { flexShrink: 1 },
+  titles: { flexShrink: 1, paddingVertical: spacing.xs },
 });
