@@ -33,8 +33,14 @@ describe.each(await exportBundles())('the $platform production bundle', (bundle)
     ]);
   });
 
-  test('is Hermes bytecode of under 6.5 MB', () => {
+  test("leaves out Paper's index, which brings every component with it", () => {
+    const paper = '/node_modules/react-native-paper/lib/module';
+    expect(sources).toContain(`${paper}/core/PaperProvider.js`);
+    expect(sources).not.toContain(`${paper}/index.js`);
+  });
+
+  test('is Hermes bytecode of under 6 MB', () => {
     expect(bytecode.toString('hex', 0, 8)).toBe(HERMES_MAGIC);
-    expect(bytecode.length).toBeLessThan(6_500_000);
+    expect(bytecode.length).toBeLessThan(6_000_000);
   });
 });
