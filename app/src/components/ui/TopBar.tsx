@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { type ReactNode, memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { TOUCH_TARGET, spacing, useTheme } from '@/theme';
@@ -18,7 +18,7 @@ export interface TopBarProps {
   actions?: ReactNode;
 }
 
-export function TopBar({ title, subtitle, back = true, actions }: TopBarProps) {
+export const TopBar = memo(function TopBar({ title, subtitle, back = true, actions }: TopBarProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const navigation = useNavigation();
@@ -48,7 +48,7 @@ export function TopBar({ title, subtitle, back = true, actions }: TopBarProps) {
       <View style={[styles.side, styles.end]}>{actions}</View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   bar: {

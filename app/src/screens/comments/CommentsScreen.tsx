@@ -1,4 +1,4 @@
-import { useMemo, useRef } from 'react';
+import { useCallback, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, ScrollView, StyleSheet } from 'react-native';
 import { ItemPartFallback } from '@/components/ItemPartFallback';
@@ -23,13 +23,15 @@ export function CommentsScreen({ route }: ScreenProps<'Comments'>) {
   const { details, hasParts } = state;
   const list = useRef<FlatList<ShownComment>>(null);
   const newestFirst = useMemo(() => [...(details?.comments ?? [])].reverse(), [details?.comments]);
+  const send = useCallback(
+    async (text: string) => {
+      await queueComment(itemId, text);
+      list.current?.scrollToOffset({ offset: 0 });
+    },
+    [queueComment, itemId],
+  );
   if (!details || (!hasParts && !state.error)) {
     return <ItemPartFallback title={t('talk.comments.title')} state={state} />;
-  }
-
-  async function send(text: string) {
-    await queueComment(itemId, text);
-    list.current?.scrollToOffset({ offset: 0 });
   }
 
   const mayWrite = details.rights.contribute;

@@ -1,5 +1,6 @@
 import { LIMITS } from '@pindocket/contract';
 import { useRoute } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
@@ -15,7 +16,7 @@ interface Props {
   onSend: (text: string) => Promise<void>;
 }
 
-export function Composer({ onSend }: Props) {
+export const Composer = memo(function Composer({ onSend }: Props) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { itemId } = useRoute<ScreenProps<'Comments'>['route']>().params;
@@ -66,7 +67,7 @@ export function Composer({ onSend }: Props) {
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
