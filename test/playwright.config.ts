@@ -1,10 +1,12 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 
 export default defineConfig({
   testMatch: '{acceptance,journeys}/**/*.spec.ts',
   globalSetup: './support/browser/globalSetup.ts',
   fullyParallel: true,
-  workers: 2,
+  // Each worker's servers take up to 20 of PostgreSQL's 100 connections.
+  workers: availableParallelism() > 2 ? 3 : 2,
   forbidOnly: !!process.env.CI,
   timeout: 120_000,
   expect: { timeout: 20_000 },
