@@ -116,7 +116,7 @@ test('refused work is named on every screen, and can be read, shared, retried an
   await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toContain(refused);
   await Promise.all([page.waitForResponse('**/comments'), offline.press(refused, 'Retry')]);
   await offline.discard(refused);
-  await expect(page.getByText('Everything is sent')).toBeVisible();
+  await expect(page.getByText('Everything is sent').filter({ visible: true })).toBeVisible();
 });
 
 test('behind a Wi-Fi sign-in page the app is offline, and sends by itself once through', async ({

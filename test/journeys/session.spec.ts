@@ -62,7 +62,9 @@ test('a revoked session returns to Register, and a new code is all that it takes
 }) => {
   allowErrors(httpStatus(401));
   const page = await openPhone('tech');
-  await (await sessionOf(page, site.origin)).ok(routes.endSession);
+  const session = await sessionOf(page, site.origin);
+  await page.goto('about:blank');
+  await session.ok(routes.endSession);
   await page.goto(appAddress(site.origin));
 
   const form = new RegisterPage(page);

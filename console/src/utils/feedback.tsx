@@ -3,8 +3,12 @@ import { modals } from '@mantine/modals';
 import { notifications } from '@mantine/notifications';
 import type { ReactNode } from 'react';
 
+let lastDone = '';
+
+/** Each takes the place of the one before, so that quick work does not bury the page's controls. */
 export function showDone(message: string): void {
-  notifications.show({ message, color: 'green', role: 'status' });
+  notifications.hide(lastDone);
+  lastDone = notifications.show({ message, color: 'green', role: 'status' });
 }
 
 export function showFailure({ message }: Error): void {
