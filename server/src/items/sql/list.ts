@@ -6,8 +6,9 @@ import type { ItemRow } from './rows';
 import { sortKey } from './sortKey';
 import { allOf, whereFor } from './where';
 
-const PROBED_ROWS = 600;
-const WALKED_ROWS = 30_000;
+// Looking for a word in a row costs far less than taking a field out of it.
+const PROBED_ROWS = { forWords: 5000, forFields: 600 };
+const WALKED_ROWS = 50_000;
 
 async function select(db: Database, from: Sql, where: Sql[], order: Sql, limit: number) {
   // One JSON value is parsed faster than a row for each item.
@@ -35,7 +36,8 @@ function walk(db: Database, query: ItemQuery, rows: number, limit: number, befor
  * a match, and what is still missing is gathered by index, which `+ 0` forces.
  */
 async function probeThenGather(db: Database, query: ItemQuery, { limit, after }: PageRequest) {
-  const rows = await walk(db, query, PROBED_ROWS, limit, after?.sequence);
+  const probed = query.needles?.length ? PROBED_ROWS.forWords : PROBED_ROWS.forFields;
+  const rows = await walk(db, query, probed, limit, after?.sequence);
   const missing = () => limit - rows.length;
   const reached = () => rows.at(-1)?.record.sequence ?? after?.sequence;
   if (rows.length > 0 && missing() > 0)
