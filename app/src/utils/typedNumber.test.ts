@@ -25,9 +25,12 @@ describe('a typed number', () => {
     expect(textToNumber(text, mark)).toBeNull();
   });
 
-  it.each([1250, 1.25, 10.95, 1234.567, -0.001, 1e21, 1e-7])('%d reads back unchanged', (number) => {
-    for (const mark of ['.', ','] as const) {
-      expect(textToNumber(numberToText(number, mark), mark)).toBe(number);
-    }
-  });
+  it.each([1250, 1.25, 10.95, 1234.567, -0.001, 1e21, 1e-7])(
+    '%d reads back unchanged',
+    (number) => {
+      for (const mark of ['.', ','] as const) {
+        expect(textToNumber(numberToText(number, mark), mark)).toBe(number);
+      }
+    },
+  );
 });
