@@ -56,6 +56,25 @@ test('work whose reply was lost is stored once', async () => {
   expect(phone.app.items.peek(job.id).parts).toMatchObject({ comments, checklist, attachments });
 });
 
+test("the answer to a repeated tick does not hide a colleague's later one", async () => {
+  link.faultOf = () => {
+    phone.setNetwork(false);
+    return 'dropped reply';
+  };
+  await phone.tick(job, 1);
+  await eventually(() => expect(link.traffic.at(-1).url).toContain('/checklist/'));
+  link.faultOf = () => undefined;
+  const params = { id: job.id, entryId: `${job.id}.1` };
+  await office.ok(routes.setChecklistEntry, { params, body: { done: false } });
+  await phone.open(job);
+
+  phone.setNetwork(true);
+  await allSent();
+  const { checklist } = await office.details(job.id);
+  expect(checklist[0].done).toBe(false);
+  expect(phone.app.items.peek(job.id).parts.checklist).toEqual(checklist);
+});
+
 test('work outlives an ended session, and is sent only as the user who did it', async () => {
   phone.setNetwork(false);
   await phone.tick(job, 1);

@@ -7,7 +7,14 @@ export type Confirmed =
   | { part: 'checklist'; record: ChecklistEntry }
   | { part: 'attachments'; record: Attachment };
 
+const receivedMs = ({ receivedAt }: ChecklistEntry) => (receivedAt ? Date.parse(receivedAt) : 0);
+
+/** A repeat gets the first answer again, and the entry may have been changed since. */
+const isOutdated = (answer: ChecklistEntry, { checklist }: Parts) =>
+  checklist.some((known) => known.id === answer.id && receivedMs(known) > receivedMs(answer));
+
 function withRecord(parts: Parts, { part, record }: Confirmed): Parts {
+  if (part === 'checklist' && isOutdated(record, parts)) return parts;
   const records: Confirmed['record'][] = parts[part];
   const updated = records.some(({ id }) => id === record.id)
     ? records.map((other) => (other.id === record.id ? record : other))
