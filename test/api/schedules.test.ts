@@ -137,16 +137,44 @@ test('a person making a job for each item is held to their rights, and told whic
   ).rejects.toMatchObject({ code: 'not_allowed' });
 });
 
+async function startHousekeeping() {
+  const { rows } = await pool.query("select data from pgboss.schedule where name = 'housekeeping'");
+  await server.backend.stores.jobs.add([rows[0].data]);
+}
+
 test('daily housekeeping forgets expired codes and repeats older than 90 days', async () => {
   await pool.query(`
     insert into codes values ('old', 'mate', 'phone', now() - interval '1 hour'),
       ('fresh', 'mate', 'phone', now() + interval '1 hour');
     insert into repeats values ('mate', 'old', '', 'null', now() - interval '91 days'),
       ('mate', 'fresh', '', 'null', now() - interval '89 days')`);
-  const { rows } = await pool.query("select data from pgboss.schedule where name = 'housekeeping'");
-  await server.backend.stores.jobs.add([rows[0].data]);
+  await startHousekeeping();
   const left = 'select code_hash as key from codes union all select key from repeats';
   await expect
     .poll(async () => (await pool.query(left)).rows, PATIENTLY)
     .toEqual([{ key: 'fresh' }, { key: 'fresh' }]);
+});
+
+test('a create that is resent after years still makes one item', async () => {
+  const create = () =>
+    tech.ok(routes.createItem, {
+      params: { id: 'jobs' },
+      body: { values: { summary: 'Forgotten draft' } },
+      key: 'aged-create',
+    });
+  const { item } = await create();
+  await tech.ok(routes.saveItem, {
+    params: { id: item.id },
+    body: { version: item.version, values: { priority: 2 } },
+    key: 'aged-save',
+  });
+  await pool.query(
+    "update repeats set created_at = now() - interval '3 years' where key like 'aged-%'",
+  );
+  await startHousekeeping();
+  const saves = "select key from repeats where key = 'aged-save'";
+  await expect.poll(async () => (await pool.query(saves)).rows, PATIENTLY).toEqual([]);
+
+  expect(await create()).toEqual({ item });
+  expect(await jobsOf('Forgotten')).toHaveLength(1);
 });

@@ -1,5 +1,9 @@
+import type { DataItem } from '@pindocket/contract';
 import type { FirstWrite, RepeatStore } from '@pindocket/server/repeats/repeats.store';
 import type { OpenTable } from './tables';
+
+const isCreate = ({ answer }: FirstWrite) =>
+  (answer as { item?: DataItem } | undefined)?.item?.version === 1;
 
 export function repeatsInMemory(open: OpenTable): RepeatStore {
   const repeats = open<FirstWrite & { createdAt: Date }>('repeats');
@@ -10,6 +14,7 @@ export function repeatsInMemory(open: OpenTable): RepeatStore {
       return true;
     },
     find: async (userId, key) => repeats.get(`${userId} ${key}`),
-    forgetBefore: async (moment) => void repeats.removeWhere(({ createdAt }) => createdAt < moment),
+    forgetBefore: async (moment) =>
+      void repeats.removeWhere((write) => write.createdAt < moment && !isCreate(write)),
   };
 }

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { PREPARED } from '../database/connect';
 import type { Database } from '../database/tables';
 import type { RepeatStore } from './repeats.store';
@@ -22,6 +23,10 @@ export const repeatsSql = (db: Database): RepeatStore => ({
       .executeTakeFirst(),
 
   async forgetBefore(moment) {
-    await db.deleteFrom('repeats').where('created_at', '<', moment).execute();
+    await db
+      .deleteFrom('repeats')
+      .where('created_at', '<', moment)
+      .where(sql<boolean>`answer #>> '{item,version}' is distinct from '1'`)
+      .execute();
   },
 });
