@@ -20,11 +20,17 @@ export function afterFailure(
 export const wantsConnection = (op: OutboxOp): boolean =>
   op.state !== 'sending' && op.failure?.cause === 'connection';
 
-/** Spares battery and data where work keeps losing a connection that others keep, as to a proxy. */
-export const restMsOf = ({ attempts }: OutboxOp): number =>
-  attempts < PROMPT_ATTEMPTS
-    ? 0
-    : Math.min(FIRST_REST_MS * 2 ** (attempts - PROMPT_ATTEMPTS), LONGEST_REST_MS);
+/**
+ * Past the schedule, an attempt is made only once the server has answered something else. So this
+ * work keeps losing a connection that others keep, as to a proxy that dislikes its content.
+ */
+export const isBlocked = ({ attempts }: OutboxOp): boolean => attempts >= PROMPT_ATTEMPTS;
+
+/** Spares battery and data. */
+export const restMsOf = (op: OutboxOp): number =>
+  isBlocked(op)
+    ? Math.min(FIRST_REST_MS * 2 ** (op.attempts - PROMPT_ATTEMPTS), LONGEST_REST_MS)
+    : 0;
 
 export const onceMore = (op: OutboxOp): OutboxOp => ({ ...op, state: 'pending' });
 

@@ -1,4 +1,5 @@
 import type { OutboxOp } from '@pindocket/contract';
+import { isBlocked } from './backoff';
 
 /** Each kind of traffic has its own slots, so that a video never holds up a photo or a tick. */
 const SLOTS = { small: 3, file: 2, video: 1 };
@@ -29,8 +30,9 @@ export const isReplacedBy = (earlier: OutboxOp, later: OutboxOp): boolean =>
   earlier.order < later.order &&
   laneOf(earlier) === laneOf(later);
 
-/** What the server turned down steps aside. What only lacks a connection keeps its place. */
-const holdsItsLane = (op: OutboxOp) => op.state !== 'failed' || op.failure?.cause === 'connection';
+/** What was turned down or blocked steps aside. What only lacks a connection keeps its place. */
+const holdsItsLane = (op: OutboxOp) =>
+  op.state !== 'failed' || (op.failure?.cause === 'connection' && !isBlocked(op));
 
 /** A later one may have arrived while this one stood aside, and its repeat would change nothing. */
 export const isOvertaken = (op: OutboxOp, ops: readonly OutboxOp[]): boolean =>

@@ -2,7 +2,7 @@ import type { OutboxFailure, OutboxOp } from '@pindocket/contract';
 import { memoryFolder } from '../../../test/offline/memoryFolder';
 import { RETRY_DELAYS_MS } from './backoff';
 import { type OpContent, createQueue } from './queue';
-import { createRunner } from './runner';
+import { type Runner, createRunner } from './runner';
 
 type Outcome = 'sent' | 'hangs' | 'signed out' | OutboxFailure['cause'];
 
@@ -111,6 +111,41 @@ test('however often the connection has failed, work sends by itself, at a slowin
   world.outcomeOf = () => 'sent';
   runner.onServerReached();
   await wait(15 * 60_000);
+  expect(queue.ops()).toEqual([]);
+});
+
+async function reachServerOften(runner: Runner) {
+  for (let elapsed = 0; elapsed < 30_000; elapsed += 2_000) {
+    runner.onServerReached();
+    await wait(2_000);
+  }
+}
+
+test('a comment that a proxy always blocks lets the later ones pass, and is still tried', async () => {
+  const { world, queue, runner, add } = await startOutbox();
+  world.outcomeOf = ({ id }) => (id === 'blocked' ? 'connection' : 'sent');
+  await add('blocked');
+  await add('later');
+  await reachServerOften(runner);
+  expect(queue.ops()).toMatchObject([{ id: 'blocked', state: 'failed' }]);
+
+  world.outcomeOf = () => 'sent';
+  await wait(60_000);
+  expect(queue.ops()).toEqual([]);
+});
+
+test('a blocked tick does not come back by itself behind a later one whose reply was lost', async () => {
+  const { world, tried, queue, runner, add } = await startOutbox();
+  world.outcomeOf = () => 'connection';
+  await add('on', tick(true));
+  await add('off', tick(false));
+  await reachServerOften(runner);
+  expect(tried).toContain('off');
+
+  world.outcomeOf = () => 'sent';
+  runner.onNetworkJoined();
+  await wait(3_600_000);
+  expect(tried.slice(tried.indexOf('off'))).not.toContain('on');
   expect(queue.ops()).toEqual([]);
 });
 

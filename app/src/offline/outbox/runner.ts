@@ -83,7 +83,7 @@ export function createRunner(options: RunnerOptions) {
   function sendAgain(isChosen: (op: OutboxOp) => boolean, reset: (op: OutboxOp) => OutboxOp) {
     const chosen = queue.ops().filter((op) => op.state !== 'sending' && isChosen(op));
     for (const { id } of chosen) endWait(id);
-    queue.update(chosen.filter((op) => op.failure).map(reset));
+    queue.update(chosen.filter((op) => op.failure && !isOvertaken(op, queue.ops())).map(reset));
     sendWhatIsReady();
   }
 
@@ -103,7 +103,7 @@ export function createRunner(options: RunnerOptions) {
       const overtaken = queue.ops().filter((op) => isOvertaken(op, queue.ops()));
       const standsIn = (op: OutboxOp) =>
         overtaken.some((earlier) => isChosen(earlier) && isReplacedBy(earlier, op));
-      sendAgain((op) => !overtaken.includes(op) && (isChosen(op) || standsIn(op)), afresh);
+      sendAgain((op) => isChosen(op) || standsIn(op), afresh);
     },
     /** The phone has joined a network: what lacked a connection starts its schedule again. */
     onNetworkJoined: () => sendAgain(wantsConnection, afresh),
