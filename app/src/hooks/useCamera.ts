@@ -5,8 +5,11 @@ import { getAdapters } from '@/device/adapters';
 import { setAudioUse } from '@/device/media/audioMode';
 import { toPhoto } from '@/device/media/pictures';
 import type { Filming } from '@/device/media/videoTools';
-import { type Destination, capturesFor } from '@/offline/media/captures';
+import type { Destination } from '@/offline/media/captures';
+import { holdingSession } from '@/store/session.store';
+import { useCaptures } from './useCaptures';
 import { useScreenAwake } from './useScreenAwake';
+import { useSessionHold } from './useSessionHold';
 
 const WARM_UP = { tries: 50, pauseMs: 100 };
 
@@ -22,25 +25,45 @@ async function shoot(camera: CameraView, triesLeft = WARM_UP.tries): Promise<str
   }
 }
 
-/** Takes photos and films clips with a mounted camera, and saves each at once. */
+type Save = () => Promise<string>;
+
+/**
+ * Takes photos and films clips with a mounted camera, and saves each at once. `takePhoto`, `film`
+ * and `saveAgain` resolve with the attachment's ID.
+ */
 export function useCamera(camera: RefObject<CameraView | null>, destination: Destination) {
-  const { savePhoto, saveVideo } = capturesFor(destination);
-  const [isSaving, setIsSaving] = useState(false);
+  const { savePhoto, saveVideo } = useCaptures(destination);
+  const [isBusy, setIsBusy] = useState(false);
   const [filming, setFilming] = useState<Filming>();
+  const [unsaved, setUnsaved] = useState<{ save: Save }>();
   const [elapsedMs, setElapsedMs] = useState(0);
   useScreenAwake(filming !== undefined);
+  useSessionHold(isBusy || unsaved !== undefined);
 
-  function saving(work: Promise<string>): Promise<string> {
-    setIsSaving(true);
-    return work.finally(() => setIsSaving(false));
+  // The work holds the session too, since the screen may be closed before a photo is saved.
+  function working<Result>(work: () => Promise<Result>): Promise<Result> {
+    setIsBusy(true);
+    return holdingSession(work).finally(() => setIsBusy(false));
   }
 
-  /** Resolves with the attachment's ID. */
+  async function saveOrKeep(save: Save): Promise<string> {
+    try {
+      const id = await save();
+      setUnsaved(undefined);
+      return id;
+    } catch (error) {
+      setUnsaved({ save });
+      throw error;
+    }
+  }
+
   async function takePhoto(): Promise<string | undefined> {
-    if (camera.current) return saving(shoot(camera.current).then(toPhoto).then(savePhoto));
+    if (!camera.current) return;
+    const photo = await toPhoto(await shoot(camera.current));
+    return saveOrKeep(() => savePhoto(photo));
   }
 
-  /** Resolves with the attachment's ID, once the clip is stopped or has reached a limit. */
+  /** Ends once the clip is stopped or has reached a limit. */
   async function film(): Promise<string | undefined> {
     if (!camera.current) return;
     const startedAt = performance.now();
@@ -56,8 +79,17 @@ export function useCamera(camera: RefObject<CameraView | null>, destination: Des
       // The clip is worth more than the loudspeaker, which the next player asks for again.
       setAudioUse('playback').catch(() => undefined);
     });
-    if (uri) return saving(saveVideo(uri, elapsed()));
+    const durationMs = elapsed();
+    if (uri) return saveOrKeep(() => saveVideo(uri, durationMs));
   }
 
-  return { takePhoto, film, filming, elapsedMs, isSaving };
+  return {
+    takePhoto: () => working(takePhoto),
+    film: () => working(film),
+    /** Given while the last capture could not be saved. */
+    saveAgain: unsaved && (() => working(() => saveOrKeep(unsaved.save))),
+    filming,
+    elapsedMs,
+    isSaving: isBusy && !filming,
+  };
 }

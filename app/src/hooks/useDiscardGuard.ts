@@ -3,13 +3,22 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from './useAppNavigation';
 import { useConfirm } from './useConfirm';
+import { useSessionHold } from './useSessionHold';
 
-/** Asks before a screen is left with an unsaved capture. It gives the way out for once it is saved. */
-export function useDiscardGuard(hasCapture: boolean, title: string): () => void {
+/**
+ * Asks before a screen is left with an unsaved capture. Unless the capture has a backup, a 401 waits
+ * for it too. It gives the way out for once it is saved.
+ */
+export function useDiscardGuard(
+  hasCapture: boolean,
+  title: string,
+  { isBackedUp = false } = {},
+): () => void {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const confirm = useConfirm();
   const isSaved = useRef(false);
+  useSessionHold(hasCapture && !isBackedUp);
 
   usePreventRemove(hasCapture, ({ data: { action } }) => {
     if (isSaved.current) return navigation.dispatch(action);

@@ -1,11 +1,13 @@
 import { ConnectionListener } from './ConnectionListener';
 import { HeldItemsListener } from './HeldItemsListener';
+import { InterruptedNotesListener } from './InterruptedNotesListener';
 
 export function OfflineListeners() {
   return (
     <>
       <ConnectionListener />
       <HeldItemsListener />
+      <InterruptedNotesListener />
     </>
   );
 }

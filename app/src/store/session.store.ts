@@ -2,14 +2,24 @@ import { create } from 'zustand';
 import { connectClient } from '@/api/client';
 import { forgetConfig, restoreConfig } from './config.store';
 import { oweRevocation, settleRevocations } from './revocations';
-import { type Session, readSession, removeSession, writeSession } from './storedSession';
+import {
+  type Session,
+  type SessionOwner,
+  markSessionEnded,
+  readSession,
+  removeSession,
+  writeSession,
+} from './storedSession';
 
 interface SessionState {
   /** False until storage has said whether there is a session. */
   isRestored: boolean;
   registration: Session | null;
-  /** Whose session the server ended, so that Register can say so and fill in their IDs. */
-  ended?: Pick<Session, 'domainId' | 'userId'>;
+  /**
+   * Whose session the server ended, so that Register can say so and fill in their IDs. The
+   * registration stays beside it for as long as unsaved work holds the session.
+   */
+  ended?: SessionOwner;
 }
 
 export const useSessionStore = create<SessionState>(() => ({
@@ -32,22 +42,59 @@ const start = (cleanups: Set<Cleanup>) => [...cleanups].map(async (cleanup) => c
 export const onUnregister = adderTo(unregisterCleanups);
 export const onClearCache = adderTo(cacheCleanups);
 
-function enter(registration: Session | null, ended?: SessionState['ended']): void {
+const holds = new Set<symbol>();
+
+function enter(registration: Session | null, ended?: SessionOwner): void {
+  holds.clear();
   connectClient(
     registration && {
       origin: registration.origin,
       token: registration.sessionToken,
-      // Unsent work stays in storage, for when the same user registers again.
-      onSessionEnded: () =>
-        void leave({ domainId: registration.domainId, userId: registration.userId }),
+      onSessionEnded: () => end(registration),
     },
   );
   useSessionStore.setState({ isRestored: true, registration, ended });
 }
 
-async function leave(ended?: SessionState['ended']): Promise<void> {
-  enter(null, ended);
+async function leave(): Promise<void> {
+  enter(null);
   await Promise.allSettled([removeSession(), forgetConfig()]);
+}
+
+/** Unsent work stays in storage, for when the same user registers again. */
+function end({ domainId, userId }: Session): void {
+  if (useSessionStore.getState().ended) return;
+  void markSessionEnded();
+  useSessionStore.setState({ ended: { domainId, userId } });
+  finishEnding();
+}
+
+function finishEnding(): void {
+  const { registration, ended } = useSessionStore.getState();
+  if (!registration || !ended || holds.size > 0) return;
+  enter(null, ended);
+  forgetConfig().catch(() => undefined);
+}
+
+/**
+ * Keeps the user's screens and storage open past a 401, until the function that it gives is called.
+ * It is for work that exists nowhere else yet. The token is removed at once all the same.
+ */
+export function holdSession(): () => void {
+  const hold = Symbol();
+  holds.add(hold);
+  return () => {
+    if (holds.delete(hold)) finishEnding();
+  };
+}
+
+export async function holdingSession<Result>(work: () => Promise<Result>): Promise<Result> {
+  const release = holdSession();
+  try {
+    return await work();
+  } finally {
+    release();
+  }
 }
 
 /**
@@ -56,9 +103,9 @@ async function leave(ended?: SessionState['ended']): Promise<void> {
  */
 export async function restoreSession(): Promise<void> {
   if (useSessionStore.getState().isRestored) return;
-  const registration = await readSession();
-  if (registration) await restoreConfig();
-  if (!useSessionStore.getState().isRestored) enter(registration);
+  const { session = null, ended } = await readSession();
+  if (session) await restoreConfig();
+  if (!useSessionStore.getState().isRestored) enter(session, ended);
 }
 
 export async function beginSession(registration: Session): Promise<void> {

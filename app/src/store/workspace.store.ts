@@ -18,6 +18,10 @@ export function currentWorkspace({ workspace } = useWorkspaceStore.getState()): 
 
 export const useWorkspace = (): Workspace => useWorkspaceStore(currentWorkspace);
 
+/** True from the 401 on, also while unsaved work still holds the workspace open. */
+export const hasSessionEnded = ({ closed }: Workspace): boolean =>
+  closed.aborted || useSessionStore.getState().ended !== undefined;
+
 // In the same tick as the session, so that one user's work never leaves with another's token.
 function followSession() {
   const { registration } = useSessionStore.getState();

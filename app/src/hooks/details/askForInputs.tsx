@@ -36,6 +36,8 @@ export async function askForInputs(
         onSubmit={() => close(true)}
       />
     ));
+    // Inputs that were left as they came have no backup yet.
+    if (isSubmitted) await backup.save(draft);
     const submission = isSubmitted ? await submit(draft) : undefined;
     // With the session gone there is nobody to ask, and the backup becomes the draft.
     if (closed.aborted) {

@@ -1,8 +1,10 @@
 import { create } from 'zustand';
+import { shallow } from 'zustand/shallow';
 import { t } from '@/i18n';
 import { type Unsent, discardDraft, sendDraft } from '@/offline/drafts/sendDraft';
 import { ask } from '@/store/dialog.store';
 import { allDrafts, findDraft, keepDraft } from '@/store/drafts.store';
+import { currentWorkspace, hasSessionEnded } from '@/store/workspace.store';
 import { isUnreachable } from '@/utils/describeError';
 import { type ActionDraft, type Draft, waitsForAnother } from '@/utils/drafts/draft';
 import { describeRefusal } from '@/utils/fieldFaults';
@@ -10,28 +12,16 @@ import { showToast } from '@/utils/toast';
 import { askForInputs } from './askForInputs';
 import { submitDraft } from './submitDraft';
 
-type Failure = Pick<Draft, 'values'> & { reason: string };
-
-interface ReviewState {
-  sendingId?: string;
-  /** Why each draft's last try failed. It holds for the values that were tried. */
-  failures: Record<string, Failure | undefined>;
-}
-
-const useReview = create<ReviewState>(() => ({ failures: {} }));
-
-const setFailure = (id: string, failure?: Failure) =>
-  useReview.setState(({ failures }) => ({ failures: { ...failures, [id]: failure } }));
+const useReview = create<{ sendingId?: string }>(() => ({}));
 
 async function noteUnsent({ draft, error, theirs }: Unsent) {
+  // A 401 is no fault of the draft, which stays as it was.
+  if (hasSessionEnded(currentWorkspace()) || !findDraft(draft.id)) return;
   const reason = theirs ? t('details.drafts.changed') : describeRefusal(error, draft.fields);
-  setFailure(draft.id, { reason, values: draft.values });
-  // After a 401 the drafts are out of reach, and stay as they were.
-  if (findDraft(draft.id)) await keepDraft(draft);
+  await keepDraft({ ...draft, refusal: { reason, values: draft.values } });
 }
 
 async function whileSending<Result>(id: string, send: () => Promise<Result>): Promise<Result> {
-  setFailure(id);
   useReview.setState({ sendingId: id });
   return send().finally(() => useReview.setState({ sendingId: undefined }));
 }
@@ -85,7 +75,7 @@ export function useDraftReview(draft?: Draft) {
   const isSending = useReview(
     ({ sendingId }) => sendingId !== undefined && sendingId === draft?.id,
   );
-  const failure = useReview(({ failures }) => failures[draft?.id ?? '']);
-  const reason = failure?.values === draft?.values ? failure?.reason : undefined;
+  const stillHolds = !isSending && shallow(draft?.refusal?.values, draft?.values);
+  const reason = stillHolds ? draft?.refusal?.reason : undefined;
   return { ...review, isBusy, isSending, reason };
 }

@@ -10,6 +10,7 @@ import { useState } from 'react';
 
 import { ActionsSheet, describeTodos } from '@/components/actions/ActionsSheet';
 import { t } from '@/i18n';
+import { whileBackedUp } from '@/offline/drafts/typingBackup';
 import type { FlushProgress } from '@/offline/outbox/flush';
 import { useConfig, useRuleContext } from '@/store/config.store';
 import { type ActionDraft, startAction } from '@/utils/drafts/draft';
@@ -89,7 +90,7 @@ export function useItemActions(service: ServiceConfig, details: ItemDetails) {
     }
     const ending = hasInputs
       ? await askForInputs(begin(action), signAndSubmit)
-      : await signAndSubmit(begin(action));
+      : await whileBackedUp(begin(action), signAndSubmit);
 
     if (ending.end === 'sent') announce(action, ending.item);
     if (ending.end === 'sent' || ending.end === 'kept') setFinished(action);

@@ -53,6 +53,8 @@ export const media = {
   photosSaved_one: '1 photo saved',
   photosSaved_other: '{{count}} photos saved',
   videoSaved: 'Video saved',
+  saveAgain: 'Save again',
+  discardPhoto: 'Discard this photo?',
   timer: '{{elapsed}} / {{limit}}',
 
   annotate: 'Annotate',

@@ -15,6 +15,7 @@ export const register = {
   installationNotFound: 'Installation not found',
   sessionEnded:
     'Your session has ended. Ask your administrator for a new code. Unsent work is kept, and goes out once you register again.',
+  saveFirst: 'Your session has ended. Save or discard this, then register again.',
   alreadyRegistered:
     'This phone is already registered. Unregister in Settings to use this invitation.',
 } as const;

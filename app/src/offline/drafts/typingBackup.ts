@@ -1,6 +1,6 @@
 import { t } from '@/i18n';
 import { backUpTyping, closeForm, dropTyping } from '@/store/drafts.store';
-import { currentWorkspace } from '@/store/workspace.store';
+import { currentWorkspace, hasSessionEnded } from '@/store/workspace.store';
 import type { Draft } from '@/utils/drafts/draft';
 import { showToast } from '@/utils/toast';
 
@@ -9,7 +9,8 @@ import { showToast } from '@/utils/toast';
  * write is under way share the next, so there is no timer for a kill to outrun.
  */
 export function createTypingBackup() {
-  const { closed } = currentWorkspace();
+  const workspace = currentWorkspace();
+  const { closed } = workspace;
   let writes = Promise.resolve();
   let waiting: Draft | undefined;
   let id: string | undefined;
@@ -30,7 +31,7 @@ export function createTypingBackup() {
       const ended = id;
       if (!ended) return;
       id = undefined;
-      if (drop) await dropTyping(ended);
+      if (drop && !hasSessionEnded(workspace)) await dropTyping(ended);
       closeForm(ended);
     });
 
@@ -43,9 +44,19 @@ export function createTypingBackup() {
         await backUpTyping(draft);
       });
     },
-    /** The typing was sent, kept, undone or discarded. */
+    /** The typing was sent, kept, undone or discarded. What a 401 has cut short stays. */
     drop: () => end({ drop: true }),
     /** The form is gone. Whatever was not dropped is now listed as a draft. */
     release: () => end({ drop: false }),
   };
+}
+
+/** For a draft with no form. Should `submit` be cut short by a kill or a 401, it is listed. */
+export async function whileBackedUp<Kind extends Draft, Result>(
+  draft: Kind,
+  submit: (draft: Kind) => Promise<Result>,
+) {
+  const backup = createTypingBackup();
+  await backup.save(draft);
+  return submit(draft).finally(backup.drop);
 }

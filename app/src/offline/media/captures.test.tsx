@@ -54,7 +54,8 @@ test('a kill behind the gallery of an untouched form leaves a draft for its phot
 
 test('a voice clip that found storage full is saved at the second try', async () => {
   const { storage, files } = await registerPhone();
-  const save = () => capturesFor(ITEM).saveVoice('file:///cache/clip.m4a', 4000);
+  const { saveVoice } = capturesFor(ITEM);
+  const save = () => saveVoice('file:///cache/clip.m4a', 4000);
   const full = jest.spyOn(storage, 'setItem').mockRejectedValue(new Error('Storage is full'));
   await expect(save()).rejects.toThrow('Free some space');
 

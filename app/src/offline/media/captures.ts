@@ -8,7 +8,7 @@ import { currentWorkspace } from '@/store/workspace.store';
 import { ExplainedError } from '@/utils/describeError';
 import { explainNotStored } from '../notStored';
 import { outbox } from '../outbox/outbox';
-import { draftPhotos } from './draftPhotos';
+import { type DraftPhoto, draftPhotos } from './draftPhotos';
 import { unsentPath } from './folders';
 import { sourceAt } from './sources';
 import { removeFiles } from './uploads';
@@ -33,28 +33,24 @@ interface Capture extends Omit<UploadPayload, 'file' | 'thumbFile' | 'mimeType' 
   extension: keyof typeof MIME_TYPES;
 }
 
+type KeptCapture = Omit<DraftPhoto, 'draftId'>;
+
 async function keepPoster(clip: string, path: string): Promise<string> {
   const { files, video } = getAdapters();
   await files.adopt(await video.posterOf(await sourceAt(clip)), path);
   return path;
 }
 
-/** Where a recording went whose record could not be written, so that saving it again finds it. */
-const unrecorded = new Map<string, string>();
-
-/** Moves the file out of the cache, which the system may empty, and only then records it. */
-async function store(destination: Destination, { uri, extension, ...described }: Capture) {
+/** Moves the file out of the cache, which the system may empty. */
+async function keepFile({ uri, extension, ...described }: Capture): Promise<KeptCapture> {
   const minutes = minutesExceeded(described.type, described.durationMs);
   if (minutes) throw new ExplainedError(t('media.tooLong', { minutes }));
 
   const id = randomUUID();
   const moment = outbox.captureMoment();
   const [file, poster] = [unsentPath(id, extension), unsentPath(id, 'poster.jpg')];
-  const { files } = getAdapters();
   try {
-    const movedTo = unrecorded.get(uri);
-    const sizeBytes = await (movedTo ? files.move(movedTo, file) : files.adopt(uri, file));
-    if (described.type === 'audio') unrecorded.set(uri, file);
+    const sizeBytes = await getAdapters().files.adopt(uri, file).catch(explainNotStored);
     if (sizeBytes > LIMITS.uploadBytes) {
       throw new ExplainedError(t('media.tooLarge', { megabytes: LIMITS.uploadBytes / 2 ** 20 }));
     }
@@ -64,28 +60,50 @@ async function store(destination: Destination, { uri, extension, ...described }:
         ? await keepPoster(file, poster).catch(() => undefined)
         : undefined;
     const payload = { ...described, file, thumbFile, sizeBytes, mimeType: MIME_TYPES[extension] };
-    if ('itemId' in destination)
-      await outbox.queueUpload(destination.itemId, payload, { id, moment });
-    else await draftPhotos.put(id, { id, draftId: destination.draftId, payload, moment });
-    unrecorded.delete(uri);
-    return id;
+    return { id, moment, payload };
   } catch (error) {
-    if (!unrecorded.has(uri)) await removeFiles({ file, thumbFile: poster });
-    if (error instanceof ExplainedError) throw error;
-    return explainNotStored(error);
+    await removeFiles({ file });
+    throw error;
   }
 }
 
+const record = (destination: Destination, { id, moment, payload }: KeptCapture) =>
+  'itemId' in destination
+    ? outbox.queueUpload(destination.itemId, payload, { id, moment })
+    : draftPhotos.put(id, { id, draftId: destination.draftId, payload, moment });
+
 const sized = ({ uri, width, height }: Picture) => ({ uri, widthPx: width, heightPx: height });
 
-/** Each resolves with the attachment's ID, once its file and its record are safe on the phone. */
+/**
+ * Each `save…` resolves with the attachment's ID, once its file and its record are safe on the phone.
+ * A file whose record finds no room is kept, so that saving the same capture again finds it.
+ */
 export function capturesFor(destination: Destination) {
   const { closed } = currentWorkspace();
-  // What was still being prepared when its session ended must not become the next user's work.
-  const save = (capture: Capture) =>
-    closed.aborted ? Promise.reject(new Problem('session_ended')) : store(destination, capture);
+  const unrecorded = new Map<string, KeptCapture>();
+
+  async function save(capture: Capture): Promise<string> {
+    // What was still being prepared when its user left must not become the next user's work.
+    if (closed.aborted) throw new Problem('session_ended');
+    const kept = unrecorded.get(capture.uri) ?? (await keepFile(capture));
+    unrecorded.delete(capture.uri);
+    try {
+      await record(destination, kept);
+      return kept.id;
+    } catch (error) {
+      unrecorded.set(capture.uri, kept);
+      throw error;
+    }
+  }
 
   return {
+    /** The user has given up on whatever could not be recorded. The sweep takes what this misses. */
+    async dropUnrecorded() {
+      const dropped = [...unrecorded.values()];
+      unrecorded.clear();
+      await Promise.allSettled(dropped.map(({ payload }) => removeFiles(payload)));
+    },
+
     savePhoto: (photo: Picture, annotatedFrom?: string) =>
       save({ ...sized(photo), type: 'photo', extension: 'jpg', annotatedFrom }),
 

@@ -8,6 +8,7 @@ import {
 import { getAdapters } from '@/device/adapters';
 import { toPhoto } from '@/device/media/pictures';
 import { t } from '@/i18n';
+import { holdingSession } from '@/store/session.store';
 import { ExplainedError, describeError } from '@/utils/describeError';
 import { showToast } from '@/utils/toast';
 import { createRecordStore } from '../recordStore';
@@ -42,13 +43,15 @@ async function addAll(destination: Destination, assets: readonly ImagePickerAsse
       );
     }
   });
+  // The originals are still in the gallery.
+  await captures.dropUnrecorded();
   const count = assets.length - refusals.length;
   if (refusals.length === 0) return showToast(t('media.added', { count }));
   const summary = assets.length > 1 ? t('media.addedSome', { count, total: assets.length }) : '';
   showToast(`${summary} ${refusals[0]}`.trim(), { tone: 'danger' });
 }
 
-export async function addFromGallery(destination: Destination): Promise<void> {
+async function pickAndAdd(destination: Destination): Promise<void> {
   await picks.put(OPEN, destination);
   try {
     const { assets } = await launchImageLibraryAsync({
@@ -66,11 +69,7 @@ export async function addFromGallery(destination: Destination): Promise<void> {
   }
 }
 
-/** After a kill during a pick: adds what was chosen, or else asks for it again. */
-export async function finishInterruptedPick(): Promise<void> {
-  await picks.whenLoaded();
-  const destination = picks.useStore.getState().records[OPEN];
-  if (!destination) return;
+async function addPending(destination: Destination): Promise<void> {
   const result = await getPendingResultAsync().catch(() => null);
   if (result && 'assets' in result) {
     if (result.assets) await addAll(destination, result.assets);
@@ -79,4 +78,14 @@ export async function finishInterruptedPick(): Promise<void> {
     showToast(t('media.pickAgain', { item }), { tone: 'danger' });
   }
   await picks.remove(OPEN);
+}
+
+export const addFromGallery = (destination: Destination): Promise<void> =>
+  holdingSession(() => pickAndAdd(destination));
+
+/** After a kill during a pick: adds what was chosen, or else asks for it again. */
+export async function finishInterruptedPick(): Promise<void> {
+  await picks.whenLoaded();
+  const destination = picks.useStore.getState().records[OPEN];
+  if (destination) await holdingSession(() => addPending(destination));
 }

@@ -7,12 +7,14 @@ import type {
 } from '@pindocket/contract';
 import { randomUUID } from 'expo-crypto';
 import { ruleContextOf, useConfigStore } from '@/store/config.store';
+import { holdingSession } from '@/store/session.store';
 import { currentWorkspace } from '@/store/workspace.store';
 import { explainNotStored } from '../notStored';
 import { releaseFiles } from './deliver';
 import { type FlushOptions, type PlannedAction, flush, mustPrecede } from './flush';
 import type { OpContent } from './queue';
 
+type Entry = Pick<ChecklistEntry, 'id' | 'itemId' | 'text'>;
 type Tick = Pick<ChecklistEntry, 'done' | 'result' | 'note'>;
 
 async function enqueue(
@@ -21,9 +23,9 @@ async function enqueue(
   given: { id?: string; moment?: Moment } = {},
 ) {
   const id = given.id ?? randomUUID();
-  await currentWorkspace()
-    .enqueue({ ...content, id, itemId }, given.moment)
-    .catch(explainNotStored);
+  await holdingSession(() =>
+    currentWorkspace().enqueue({ ...content, id, itemId }, given.moment),
+  ).catch(explainNotStored);
   return id;
 }
 
@@ -32,8 +34,8 @@ export const outbox = {
   queueComment: (itemId: string, text: string) =>
     enqueue(itemId, { kind: 'comment', payload: { text } }),
 
-  queueTick: ({ id, itemId, text }: ChecklistEntry, tick: Tick) =>
-    enqueue(itemId, { kind: 'tick', payload: { ...tick, entryId: id, text } }),
+  queueTick: ({ id, itemId, text }: Entry, tick: Tick, moment?: Moment) =>
+    enqueue(itemId, { kind: 'tick', payload: { ...tick, entryId: id, text } }, { moment }),
 
   queuePin: (itemId: string, payload: LayoutPin) => enqueue(itemId, { kind: 'pin', payload }),
 

@@ -21,7 +21,7 @@ export const Composer = memo(function Composer({ onSend }: Props) {
   const { colors } = useTheme();
   const { itemId } = useRoute<ScreenProps<'Comments'>['route']>().params;
   const [text, setText] = useTypedComment(itemId);
-  useDiscardGuard(text.trim() !== '', t('talk.discardTitle'));
+  useDiscardGuard(text.trim() !== '', t('talk.discardTitle'), { isBackedUp: true });
 
   // The words leave the box only once they are stored, and any typed meanwhile stay.
   async function send() {

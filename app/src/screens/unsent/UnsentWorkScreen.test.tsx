@@ -1,10 +1,10 @@
 import { Problem, routes } from '@pindocket/contract';
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { navigationRef } from '@/navigation/navigationRef';
 import { capturesFor } from '@/offline/media/captures';
 import { sweepUnsentFiles } from '@/offline/media/sweep';
 import { outbox } from '@/offline/outbox/outbox';
-import { keepDraft } from '@/store/drafts.store';
+import { allDrafts, keepDraft } from '@/store/drafts.store';
 import { startNew } from '@/utils/drafts/draft';
 import { stubRoute } from '../../../test/api';
 import { press, restart } from '../../../test/details';
@@ -56,6 +56,21 @@ test('a refused draft and its photo can be shared out', async () => {
   expect(shareText).toHaveBeenCalledWith('New job\nSummary: Leak');
   await press('Share photo 1');
   await waitFor(() => expect(files.share).toHaveBeenCalledTimes(1));
+});
+
+test("a draft's refusal outlives a restart, and goes once its values change", async () => {
+  const adapters = await phoneWithDraft();
+  const refusal = new Problem('not_allowed');
+  stubRoute(routes.createItem, () => Promise.reject(refusal));
+  await show();
+  await press('Send');
+  await screen.findByText(refusal.message);
+
+  await restart({ adapters });
+  await show();
+  expect(await screen.findByText(refusal.message)).toBeOnTheScreen();
+  await act(() => keepDraft({ ...allDrafts()[0]!, values: { summary: 'Leak in the lab' } }));
+  expect(screen.queryByText(refusal.message)).toBeNull();
 });
 
 test('a screen without the banner still tells of failed work, and leads to it', async () => {

@@ -10,6 +10,8 @@ import {
 import { randomUUID } from 'expo-crypto';
 import { z } from 'zod';
 
+const valuesSchema = z.record(z.string(), z.union([z.string(), z.number(), z.boolean(), z.null()]));
+
 const entered = z.object({
   id: z.string(),
   /** The Idempotency-Key of every try, so that a lost reply cannot store the work twice. */
@@ -18,11 +20,13 @@ const entered = z.object({
   order: z.number(),
   serviceId: z.string(),
   /** As they were typed, so they may be unfinished or wrong. `null` clears a field. */
-  values: z.record(z.string(), z.union([z.string(), z.number(), z.boolean(), z.null()])),
+  values: valuesSchema,
   /** Of the lookups among the values. */
   titles: z.record(z.string(), z.string()),
   /** The values' fields as they were then, so that a changed configuration hides none of them. */
   fields: z.array(fieldDefSchema),
+  /** Why the last try failed. It holds for the values that were tried. */
+  refusal: z.object({ reason: z.string(), values: valuesSchema }).optional(),
 });
 
 /** `base` is the item as the user saw it. Its version is the one that the server checks. */

@@ -9,8 +9,10 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { FailedWorkButton } from '@/components/offline/FailedWorkButton';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
+import { Notice } from '@/components/ui/Notice';
 import { Typography } from '@/components/ui/Typography';
 import { useCamera } from '@/hooks/useCamera';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { navigationRef } from '@/navigation/navigationRef';
 import type { ScreenProps } from '@/navigation/types';
 import { TOUCH_TARGET, spacing, useTheme } from '@/theme';
@@ -28,7 +30,7 @@ export function CameraScreen({ navigation, route }: ScreenProps<'Camera'>) {
   const { colors } = useTheme();
   const isFocused = useIsFocused();
   const view = useRef<CameraView>(null);
-  const { takePhoto, film, filming, elapsedMs, isSaving } = useCamera(view, destination);
+  const { takePhoto, film, saveAgain, filming, elapsedMs, isSaving } = useCamera(view, destination);
   const [mode, setMode] = useState<CameraMode>('picture');
   const [isReady, setIsReady] = useState(false);
   const [isLit, setIsLit] = useState(false);
@@ -36,22 +38,28 @@ export function CameraScreen({ navigation, route }: ScreenProps<'Camera'>) {
   const [photoIds, setPhotoIds] = useState<string[]>([]);
   const lastPhotoId = photoIds.at(-1);
 
-  // Leaving would lose the clip, so it stops the recording, which saves it.
-  usePreventRemove(!!filming, () => filming?.stop());
+  // Leaving would lose the clip, so it stops the recording, and waits until that is saved.
+  usePreventRemove(!!filming || (isSaving && mode === 'video'), () => filming?.stop());
+  const leave = useDiscardGuard(
+    !!saveAgain,
+    t(mode === 'video' ? 'media.discardRecording' : 'media.discardPhoto'),
+  );
 
-  async function shoot() {
-    const photoId = await takePhoto();
+  function afterVideo(videoId?: string) {
+    if (videoId) showToast(t('media.videoSaved'));
+  }
+
+  function afterPhoto(photoId?: string) {
     if (!photoId) return;
     if (!oneShot) return setPhotoIds((before) => [...before, photoId]);
-    if (navigation.isFocused()) navigation.goBack();
+    leave();
     const onPress = () => navigationRef.navigate('Annotate', { destination, photoId });
     showToast(t('media.photoSaved'), { action: { label: t('media.annotate'), onPress } });
   }
 
   const presses = {
-    takePhoto: shoot,
-    startRecording: () =>
-      void film().then((id) => id && showToast(t('media.videoSaved')), showError),
+    takePhoto: () => takePhoto().then(afterPhoto),
+    startRecording: () => void film().then(afterVideo, showError),
     stopRecording: () => filming?.stop(),
   };
   const videoPress = filming ? 'stopRecording' : 'startRecording';
@@ -89,7 +97,18 @@ export function CameraScreen({ navigation, route }: ScreenProps<'Camera'>) {
         enableTorch={isLit && isReady}
         onReadyChange={setIsReady}
       >
-        {lastPhotoId && mode === 'picture' && (
+        {saveAgain && (
+          <View style={styles.unsaved}>
+            <Notice tone="danger" message={t('offline.notStored')} />
+            <Button
+              variant="accent"
+              label={t('media.saveAgain')}
+              loading={isSaving}
+              onPress={() => saveAgain().then(mode === 'video' ? afterVideo : afterPhoto)}
+            />
+          </View>
+        )}
+        {lastPhotoId && mode === 'picture' && !saveAgain && (
           <Button
             variant="accent"
             icon="brush-outline"
@@ -100,11 +119,20 @@ export function CameraScreen({ navigation, route }: ScreenProps<'Camera'>) {
         )}
       </Viewfinder>
       {'itemId' in destination && (
-        <ModeSwitch mode={mode} disabled={!!filming || isSaving} onChange={setMode} />
+        <ModeSwitch
+          mode={mode}
+          disabled={!!filming || isSaving || !!saveAgain}
+          onChange={setMode}
+        />
       )}
       <View style={[styles.bar, styles.foot]}>
         <View style={styles.slot}>{!filming && <FailedWorkButton />}</View>
-        <Shutter does={press} isBusy={isSaving} disabled={!isReady} onPress={presses[press]} />
+        <Shutter
+          does={press}
+          isBusy={isSaving}
+          disabled={!isReady || !!saveAgain}
+          onPress={presses[press]}
+        />
         <IconButton
           {...ON_STAGE}
           icon="camera-reverse-outline"
@@ -127,5 +155,12 @@ const styles = StyleSheet.create({
   },
   foot: { paddingHorizontal: spacing.xxl },
   offer: { position: 'absolute', bottom: spacing.gutter, alignSelf: 'center' },
+  unsaved: {
+    position: 'absolute',
+    bottom: spacing.gutter,
+    start: spacing.gutter,
+    end: spacing.gutter,
+    gap: spacing.sm,
+  },
   slot: { width: TOUCH_TARGET },
 });
