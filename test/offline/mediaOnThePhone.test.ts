@@ -42,6 +42,7 @@ async function launch({ hasNetwork = true } = {}) {
     ...(await import('../../app/src/offline/media/heldFiles')),
     ...(await import('../../app/src/offline/media/sources')),
     ...(await import('../../app/src/offline/media/sweep')),
+    ...(await import('../../app/src/offline/media/workFiles')),
   };
   setNetwork(hasNetwork);
   const sessionToken = tech.headers.authorization.replace('Bearer ', '');
@@ -216,11 +217,11 @@ test("own work's photos and documents open offline, and leave with their item", 
   const work = await tech.details(job.id);
   setNetwork(true);
   link.faultOf = () => 'sign-in page';
-  await app.holdAttachments([work]);
+  await app.holdFilesOf([work]);
   expect(await filesIn('held')).toEqual([]);
 
   link.faultOf = () => undefined;
-  await app.holdAttachments([work]);
+  await app.holdFilesOf([work]);
   link.faultOf = () => 'dropped request';
   await launch({ hasNetwork: false });
   const [picture, document] = work.attachments;
@@ -228,7 +229,7 @@ test("own work's photos and documents open offline, and leave with their item", 
   expect(await readFile((await app.wholeFile(document)).uri)).toEqual(smallPdf());
   expect(await filesIn('held')).toHaveLength(3);
 
-  await app.holdAttachments([]);
+  await app.holdFilesOf([]);
   expect(await filesIn('held')).toEqual([]);
 });
 

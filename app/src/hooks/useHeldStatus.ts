@@ -5,7 +5,7 @@ import { useIsOnline } from './useIsOnline';
 
 /** What the last refresh left on the phone, service by service. */
 export function useHeldStatus() {
-  const { record, isRefreshing, error } = useStore(useWorkspace().held.state);
+  const { record, isRefreshing, isFetchingFiles, error } = useStore(useWorkspace().held.state);
   const isOnline = useIsOnline();
   const services = useConfig().services.flatMap((service) => {
     const holdings = record?.holdings.filter(({ serviceId }) => serviceId === service.id) ?? [];
@@ -18,5 +18,7 @@ export function useHeldStatus() {
     };
   });
   const isPreparing = !record && isOnline && !error;
-  return { refreshedAt: record?.refreshedAt, services, isRefreshing, isPreparing, error };
+  const areComing = record?.files === 'missing' && (isRefreshing || isFetchingFiles);
+  const files = areComing ? ('fetching' as const) : record?.files;
+  return { refreshedAt: record?.refreshedAt, services, files, isRefreshing, isPreparing, error };
 }

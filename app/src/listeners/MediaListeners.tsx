@@ -2,9 +2,9 @@ import { useEffect } from 'react';
 import { getAdapters } from '@/device/adapters';
 import { onOwnWork } from '@/offline/items';
 import { finishInterruptedPick } from '@/offline/media/gallery';
-import { holdAttachments } from '@/offline/media/heldFiles';
 import { sweepUnsentFiles } from '@/offline/media/sweep';
 import '@/offline/media/uploads';
+import { holdFilesOf } from '@/offline/media/workFiles';
 import { onUnregister } from '@/store/session.store';
 import { showError } from '@/utils/toast';
 
@@ -21,7 +21,7 @@ export function MediaListeners() {
     finishInterruptedPick().then(dropLeftovers, showError);
     // Where the outbox cannot be read in full, no file is known to be an orphan.
     sweepUnsentFiles().catch(() => undefined);
-    return onOwnWork((work) => void holdAttachments(work));
+    return onOwnWork((work) => void holdFilesOf(work));
   }, []);
   return null;
 }

@@ -5,8 +5,8 @@ import { OfflineProvider } from '@/context/OfflineProvider';
 import { ConfigListener } from '@/listeners/ConfigListener';
 import { MediaListeners } from '@/listeners/MediaListeners';
 import { OfflineListeners } from '@/listeners/OfflineListeners';
-import { PlaceListeners } from '@/listeners/PlaceListeners';
 import { TalkListeners } from '@/listeners/TalkListeners';
+import { TrackingListener } from '@/listeners/TrackingListener';
 import { ServiceListScreen } from '@/screens/serviceList/ServiceListScreen';
 import { MainTabs } from './MainTabs';
 import { NavigationRoot } from './NavigationRoot';
@@ -37,7 +37,7 @@ export function MainStack() {
           <ConfigListener />
           <OfflineListeners />
           <MediaListeners />
-          <PlaceListeners />
+          <TrackingListener />
           <TalkListeners />
         </NavigationRoot>
       </BannerSlot>

@@ -1,7 +1,6 @@
 import { type DataItem, type PlanPin, pinsOn } from '@pindocket/contract';
 import { useConfigStore } from '@/store/config.store';
 import { findHeldItem, findHeldItems, serviceOfItem } from './items';
-import { holdFiles } from './media/heldFiles';
 
 /** The plan that an item is pinned on, or else the one that its asset or room is on. */
 export async function findPlanId(item: DataItem): Promise<string | undefined> {
@@ -13,13 +12,10 @@ export async function findPlanId(item: DataItem): Promise<string | undefined> {
   }
 }
 
-export async function holdPlansFor(work: readonly DataItem[]): Promise<void> {
+export async function findPlansFor(work: readonly DataItem[]) {
   const wanted = new Set(await Promise.all(work.map(findPlanId)));
   const plans = useConfigStore.getState().config?.layouts ?? [];
-  await holdFiles(
-    'plans',
-    plans.filter(({ id }) => wanted.has(id)).map(({ imageUrl }) => ({ url: imageUrl })),
-  );
+  return plans.filter(({ id }) => wanted.has(id));
 }
 
 export async function findHeldPins(layoutId: string): Promise<PlanPin[]> {

@@ -14,25 +14,23 @@ export function ReadyOffline() {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const sheet = useSheet();
-  const { refreshedAt, services, isRefreshing, isPreparing } = useHeldStatus();
+  const { refreshedAt, services, files, isRefreshing, isPreparing } = useHeldStatus();
   if (refreshedAt && services.length === 0) return null;
 
   const cut = services.filter(({ isCut }) => isCut).map(({ service }) => service.name);
-  const color = cut.length > 0 ? 'accentText' : 'muted';
+  const lack = cut.length > 0 ? 'partly' : files && (`files.${files}` as const);
+  const color = lack && lack !== 'files.fetching' ? 'accentText' : 'muted';
   const wording = refreshedAt
-    ? t(cut.length > 0 ? 'offline.held.partly' : 'offline.held.ready', {
-        when: formatWhen(refreshedAt),
-        names: cut.join(', '),
-      })
+    ? t(`offline.held.${lack ?? 'ready'}`, { when: formatWhen(refreshedAt), names: cut.join(', ') })
     : t(isPreparing ? 'offline.held.preparing' : 'offline.held.notReady');
 
   return (
     <Touchable onPress={() => sheet.open(() => <HeldSheet />)} style={styles.line}>
-      {isRefreshing ? (
+      {isRefreshing || files === 'fetching' ? (
         <ActivityIndicator aria-hidden color={colors.muted} style={styles.spinner} />
       ) : (
         <Icon
-          name={refreshedAt && cut.length === 0 ? 'cloud-done-outline' : 'cloud-outline'}
+          name={refreshedAt && !lack ? 'cloud-done-outline' : 'cloud-outline'}
           size={17}
           color={color}
         />

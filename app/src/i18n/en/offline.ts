@@ -15,6 +15,11 @@ export const offline = {
   held: {
     ready: 'Ready offline · {{when}}',
     partly: 'Not all {{names}} fit · {{when}}',
+    files: {
+      fetching: 'Fetching photos and plans…',
+      missing: 'Some photos or plans are missing · {{when}}',
+      cut: 'Not all photos and plans fit · {{when}}',
+    },
     preparing: 'Getting ready…',
     notReady: 'Not ready offline',
     title: 'On this phone',

@@ -11,12 +11,15 @@ const heldRecordSchema = z.object({
   refreshedAt: timestampSchema,
   configVersion: z.int(),
   holdings: z.array(holdingSchema.extend({ count: z.int() })),
+  /** Absent once own work's plans, photos and documents are all on the phone. */
+  files: z.enum(['missing', 'cut']).optional(),
 });
 export type HeldRecord = z.infer<typeof heldRecordSchema>;
 
 interface HeldState {
   record?: HeldRecord;
   isRefreshing: boolean;
+  isFetchingFiles?: boolean;
   /** Why the latest refresh did not finish. */
   error?: unknown;
 }

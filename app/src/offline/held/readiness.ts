@@ -19,6 +19,9 @@ async function bringUpToDate({ held, items, answers, closed }: Workspace) {
   needNetwork();
   const { before, after } = await held.refresh();
   if (closed.aborted) return;
+  // The configuration names the plans, so it comes before the files.
+  if (after.configVersion !== useConfigStore.getState().config?.version) await refreshConfig();
+  if (closed.aborted) return;
   const work = items
     .entries(undefined, 'work')
     .flatMap(({ item, parts }) => (parts ? { ...parts, item } : []));
@@ -31,7 +34,6 @@ async function bringUpToDate({ held, items, answers, closed }: Workspace) {
   if (after.configVersion !== before?.configVersion || !(await answers.read(key, schema))) {
     await answers.write(key, await fetch(closed));
   }
-  if (after.configVersion !== useConfigStore.getState().config?.version) await refreshConfig();
 }
 
 async function prepareSearches({ search }: Workspace) {

@@ -36,5 +36,5 @@ test('only the missing files that fit the budget are asked for', async () => {
   await obtain('/here');
   const sized = (url: string, files = 1) => ({ url, sizeBytes: files * FILE_BYTES });
   const wanted = [{ url: '/here' }, sized('/huge', 5), sized('/next'), sized('/last')];
-  expect(await shelf.want(wanted)).toEqual(['/next']);
+  expect(await shelf.want(wanted)).toEqual({ missing: ['/next'], isCut: true });
 });

@@ -69,21 +69,24 @@ export function createShelf(files: FileStore, folder: string, budgetBytes: numbe
 
   return {
     close: () => lifetime.abort(),
+    closed: lifetime.signal,
     find,
     adopt,
     obtain,
 
-    /** Takes a new list of what to keep, and names the files in it that fit but are not here. */
-    async want(wanted: readonly WantedFile[]): Promise<string[]> {
+    /** Takes a new list of what to keep. Names the files that fit but are not here, and tells if any do not fit. */
+    async want(wanted: readonly WantedFile[]) {
       ranks = new Map(wanted.map(({ url }, rank) => [nameOf(url), rank]));
       const sizes = new Map((await files.list(folder)).map((file) => [file.name, file.sizeBytes]));
       let room = budgetBytes;
-      return wanted.flatMap(({ url, sizeBytes = 0 }) => {
-        const heldBytes = sizes.get(nameOf(url));
-        if ((heldBytes ?? sizeBytes) > room) return [];
-        room -= heldBytes ?? sizeBytes;
-        return heldBytes === undefined ? [url] : [];
+      const fitting = wanted.filter(({ url, sizeBytes = 0 }) => {
+        const bytes = sizes.get(nameOf(url)) ?? sizeBytes;
+        if (bytes > room) return false;
+        room -= bytes;
+        return true;
       });
+      const missing = fitting.map(({ url }) => url).filter((url) => !sizes.has(nameOf(url)));
+      return { missing, isCut: fitting.length < wanted.length };
     },
 
     async dropUnwanted(isToGo: (name: string) => Promise<boolean>) {

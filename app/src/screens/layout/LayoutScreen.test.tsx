@@ -4,8 +4,9 @@ import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { navigationRef } from '@/navigation/navigationRef';
 import { readDetails, rememberItem } from '@/offline/items';
-import { holdPlansFor } from '@/offline/plans';
+import { holdFilesOf } from '@/offline/media/workFiles';
 import { stubRoute } from '../../../test/api';
+import { detailsOf } from '../../../test/details';
 import { aConfig, aService, anItem } from '../../../test/fixtures';
 import { registerPhone, renderScreen } from '../../../test/render';
 import { LayoutScreen } from './LayoutScreen';
@@ -90,7 +91,7 @@ test('a tap opens the nearest of two pins that overlap', async () => {
 test("a job opens on its asset's plan, which is on the phone with its pins", async () => {
   const { files } = await registerPhone({ config });
   await act(async () => rememberItem(fan));
-  await holdPlansFor([jobOnFan]);
+  await holdFilesOf([detailsOf(jobOnFan)]);
   expect(files.download).toHaveBeenCalledTimes(1);
 
   files.download.mockRejectedValue(new Error('No signal'));
