@@ -24,6 +24,12 @@ export function ActionInputsSheet({ draft, refusal, submitLabel, onType, onSubmi
     if (refusal) showRefusal(refusal);
   }, [refusal]);
 
+  const focusFirst = useEffectEvent(() => {
+    const first = form.fields.find(({ editable }) => editable);
+    if (first) form.focus(first.key);
+  });
+  useEffect(() => focusFirst(), []);
+
   async function submit() {
     if (await form.check()) onSubmit();
   }

@@ -1,4 +1,5 @@
 import { type DataItem, Problem } from '@pindocket/contract';
+import { create } from 'zustand';
 import { UnreachableError } from '@/api/client';
 import { type ConflictChoice, ConflictSheet } from '@/components/drafts/ConflictSheet';
 import { t } from '@/i18n';
@@ -22,6 +23,14 @@ export type Submission =
 
 /** How it ended, or the draft to try next. */
 type Step = Submission | Draft;
+
+/** Whether a submission is waiting for its user, and not for the server. Nothing spins then. */
+export const useIsAsking = create(() => false);
+
+function asking(answer: Promise<Step>): Promise<Step> {
+  useIsAsking.setState(true);
+  return answer.finally(() => useIsAsking.setState(false));
+}
 
 async function askAboutConflict({ draft }: Unsent, theirs: DataItem): Promise<Step> {
   if (draft.kind === 'new') return { end: 'stopped', draft };
@@ -81,13 +90,13 @@ export async function submitDraft(first: Draft, flushing?: FlushOptions): Promis
   const { closed } = currentWorkspace();
   let step = isOnline()
     ? first
-    : await offerToKeep({ draft: first, error: new UnreachableError() });
+    : await asking(offerToKeep({ draft: first, error: new UnreachableError() }));
   while (!('end' in step)) {
     const outcome = await sendDraft(step, flushing);
     if ('sent' in outcome) return { end: 'sent', item: outcome.sent };
     if (closed.aborted || flushing?.signal?.aborted)
       return { end: 'stopped', draft: outcome.draft };
-    step = await afterFailure(outcome);
+    step = await asking(afterFailure(outcome));
   }
   return step;
 }

@@ -68,6 +68,8 @@ export function useDraftForm(
     origin,
     isUnsaved,
     current,
+    /** Only a text or a number takes the focus. */
+    focus: (key: string) => form.setFocus(`entries.${key}`),
     /** Counts the form as unsaved, and builds on this draft from now on. */
     hold(draft: Draft) {
       // On a newer base, fields that the user left alone would otherwise pass for their changes.

@@ -10,7 +10,7 @@ import { type ActionDraft, type Draft, waitsForAnother } from '@/utils/drafts/dr
 import { describeRefusal } from '@/utils/fieldFaults';
 import { showToast } from '@/utils/toast';
 import { askForInputs } from './askForInputs';
-import { submitDraft } from './submitDraft';
+import { submitDraft, useIsAsking } from './submitDraft';
 
 const useReview = create<{ sendingId?: string }>(() => ({}));
 
@@ -71,10 +71,9 @@ const review = { sendOne, sendAll, discard, editInputs };
 
 /** What the user can do with kept drafts. Given one, also how it stands. */
 export function useDraftReview(draft?: Draft) {
-  const isBusy = useReview(({ sendingId }) => sendingId !== undefined);
-  const isSending = useReview(
-    ({ sendingId }) => sendingId !== undefined && sendingId === draft?.id,
-  );
+  const isAsking = useIsAsking();
+  const isBusy = useReview(({ sendingId }) => sendingId !== undefined) && !isAsking;
+  const isSending = useReview(({ sendingId }) => sendingId === draft?.id) && isBusy;
   const stillHolds = !isSending && shallow(draft?.refusal?.values, draft?.values);
   const reason = stillHolds ? draft?.refusal?.reason : undefined;
   return { ...review, isBusy, isSending, reason };

@@ -10,7 +10,7 @@ import type { Draft } from '@/utils/drafts/draft';
 import { showError } from '@/utils/toast';
 import { useAppNavigation } from '../useAppNavigation';
 import { askToLeave } from './askToLeave';
-import { type Submission, submitDraft } from './submitDraft';
+import { type Submission, submitDraft, useIsAsking } from './submitDraft';
 import { useDraftForm } from './useDraftForm';
 
 /** A screen's form with all that keeps its typing safe: the backup, the guard on leaving, and Save. */
@@ -18,6 +18,7 @@ export function useFormScreen(latest: Draft, fields: readonly FieldDef[]) {
   const navigation = useAppNavigation();
   const [backup] = useState(createTypingBackup);
   const [isSaving, setIsSaving] = useState(false);
+  const isAsking = useIsAsking();
   const mayLeave = useRef(false);
   const isOpen = useRef(true);
   const { closed } = useWorkspace();
@@ -91,5 +92,5 @@ export function useFormScreen(latest: Draft, fields: readonly FieldDef[]) {
     }
   }
 
-  return { form, save, isSaving, hold, settle, leave };
+  return { form, save, isSaving: isSaving && !isAsking, hold, settle, leave };
 }

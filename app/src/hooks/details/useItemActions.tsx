@@ -22,7 +22,7 @@ import { useIsOnline } from '../useIsOnline';
 import { useSheet } from '../useSheet';
 import { useSignatureCapture } from '../useSignatureCapture';
 import { askForInputs } from './askForInputs';
-import { submitDraft } from './submitDraft';
+import { submitDraft, useIsAsking } from './submitDraft';
 
 export interface RunningAction {
   /** Of the ticks and uploads that must arrive first. */
@@ -41,6 +41,7 @@ export function useItemActions(service: ServiceConfig, details: ItemDetails) {
   const confirm = useConfirm();
   const captureSignature = useSignatureCapture();
   const [running, setRunning] = useState<RunningAction>();
+  const isAsking = useIsAsking();
   const [finished, setFinished] = useState<ActionDef>();
   const available = service.actions.filter(({ id }) => rights.actions.includes(id));
   const openChecklist = () => navigation.push('Checklist', { itemId: item.id });
@@ -104,7 +105,13 @@ export function useItemActions(service: ServiceConfig, details: ItemDetails) {
     if (action) await run(action);
   }
 
-  return { available, choose, run, running, offersScanNext: finished?.scanNext === true };
+  return {
+    available,
+    choose,
+    run,
+    running: isAsking ? undefined : running,
+    offersScanNext: finished?.scanNext === true,
+  };
 }
 
 export type ItemActions = ReturnType<typeof useItemActions>;

@@ -172,3 +172,27 @@ test('with the keyboard open, Save stays and the keyboard can be closed', async 
     },
   );
 });
+
+test.each([
+  ['the offline question', new Error('Network Error'), 'Keep as draft'],
+  [
+    'the conflict sheet',
+    new Problem('version_conflict', { item: anItem({ version: 2 }) }),
+    'Overwrite',
+  ],
+])('Save does not spin behind %s', async (_, failure, answer) => {
+  let fail = () => {};
+  const save = stubRoute(
+    routes.saveItem,
+    () => new Promise((_, reject) => (fail = () => reject(failure))),
+  );
+  const saveButton = () => screen.getByLabelText('Save', { includeHiddenElements: true });
+  await openDetails();
+  await type('Priority', '4');
+  await press('Save');
+  await waitFor(() => expect(save).toHaveBeenCalled());
+  expect(saveButton()).toBeBusy();
+  await act(async () => fail());
+  await screen.findByRole('button', { name: answer });
+  expect(saveButton()).not.toBeBusy();
+});

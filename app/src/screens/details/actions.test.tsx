@@ -1,10 +1,14 @@
 import { Problem, routes } from '@pindocket/contract';
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { TextInput } from 'react-native';
+import { getAdapters } from '@/device/adapters';
 import { navigationRef } from '@/navigation/navigationRef';
+import { outbox } from '@/offline/outbox/outbox';
 import { allDrafts } from '@/store/drafts.store';
 import { stubRoute } from '../../../test/api';
 import { detailsOf, openDetails, press, setOnline, type } from '../../../test/details';
 import { aService, anItem } from '../../../test/fixtures';
+import { queuedPayloads } from '../../../test/media';
 import { anEntry } from '../../../test/talk';
 
 const all = [[]];
@@ -168,4 +172,64 @@ test("a draft is held back by a colleague's change, and holds back those after i
   await press('Go ahead');
   expect(await screen.findByText('Started')).toBeOnTheScreen();
   await waitFor(() => expect(allDrafts()).toHaveLength(1));
+});
+
+test("an action's first input is ready to type in", async () => {
+  await openDetails({ service });
+  const focus = jest.mocked(TextInput.prototype.focus).mockClear();
+  await choose('Hold');
+  await waitFor(() =>
+    expect(focus.mock.contexts).toMatchObject([{ props: { 'aria-label': 'Reason' } }]),
+  );
+});
+
+test('an action that waits for an upload can be cancelled, and the upload goes on', async () => {
+  const run = stubActions();
+  const whileOpen = [[{ field: 'status', op: 'eq', value: 'Open' } as const]];
+  await openDetails({
+    service: { ...service, grants: { ...service.grants, contribute: whileOpen } },
+  });
+  const { files } = getAdapters();
+  const sizeBytes = await files.adopt('file:///cache/belt.jpg', 'belt.jpg');
+  const photo = { type: 'photo', file: 'belt.jpg', mimeType: 'image/jpeg', sizeBytes } as const;
+  await act(() => outbox.queueUpload('JOB-1', photo));
+  await choose('Start');
+  await press('Start');
+  await screen.findByRole('progressbar', { name: /0 of 1/ });
+
+  await press('Cancel');
+  await screen.findByRole('button', { name: 'Actions', disabled: false });
+  expect(screen.queryByRole('progressbar', { name: /0 of 1/ })).toBeNull();
+  expect(screen.queryByText('Keep as draft')).toBeNull();
+  expect([run.mock.calls, allDrafts()]).toEqual([[], []]);
+  expect(await queuedPayloads()).toMatchObject([photo]);
+  expect(jest.mocked(files.upload).mock.lastCall?.[2].signal.aborted).toBe(false);
+});
+
+test("a drafted action's inputs can be edited, and go as they were last kept", async () => {
+  const run = stubActions();
+  await openDetails({ service });
+  await setOnline(false);
+  await choose('Hold');
+  await type('Reason', 'Parts');
+  await press('Hold');
+  await press('Keep as draft');
+
+  await press('Edit');
+  expect(await screen.findByLabelText('Reason')).toHaveDisplayValue('Parts');
+  await type('Reason', 'Waiting for a belt');
+  await press('Keep as draft');
+  await screen.findByText('Reason: Waiting for a belt');
+  await press('Edit');
+  await type('Reason', 'Second thoughts');
+  await press('Close');
+  await press('Discard');
+  await waitFor(() =>
+    expect(allDrafts()).toMatchObject([{ values: { reason: 'Waiting for a belt' } }]),
+  );
+
+  await setOnline(true);
+  await press('Send');
+  await screen.findByText('On hold');
+  expect(run.mock.calls).toMatchObject([[{ body: { inputs: { reason: 'Waiting for a belt' } } }]]);
 });
