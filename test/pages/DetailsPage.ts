@@ -57,9 +57,11 @@ export class DetailsPage {
 
   /** `YYYY-MM-DD`, in the month on which the calendar opens. */
   async pickDay(label: string, day: string) {
-    const [year, month, date] = day.split('-').map(Number);
     await this.picker(label).tap();
-    await this.page.getByTestId(`react-native-paper-dates-day-${year}-${month - 1}-${date}`).tap();
+    await this.sheet(label)
+      .getByRole('radio')
+      .nth(Number(day.slice(8)) - 1)
+      .tap();
   }
 
   async save() {

@@ -32,6 +32,12 @@ const weekday = dateFormat({ weekday: 'short' });
 const shortDate = dateFormat(SHORT);
 const longDate = dateFormat(LONG);
 
+// The calendar's grid is Gregorian, whichever the locale prefers.
+const ON_GRID = { timeZone: 'UTC', calendar: 'gregory' } as const;
+export const formatMonth = dateFormat({ ...ON_GRID, month: 'long', year: 'numeric' });
+export const formatWeekday = dateFormat({ ...ON_GRID, weekday: 'short' });
+export const formatFullDay = dateFormat({ ...ON_GRID, ...LONG, month: 'long' });
+
 export const formatTime = dateFormat(CLOCK);
 export const formatDateTime = dateFormat({ ...LONG, ...CLOCK });
 

@@ -27,6 +27,10 @@ export const details = {
     not_option: 'Choose one of the options',
   },
   field: { scan: 'Scan {{label}}', today: 'Today' },
+  calendar: {
+    days: { earlier: 'Previous month', later: 'Next month' },
+    years: { earlier: 'Earlier years', later: 'Later years' },
+  },
   picker: {
     search: 'Search',
     scan: 'Scan a code',
