@@ -15,7 +15,7 @@ export async function openBackend(settings: Settings): Promise<Backend> {
     const queue = await openJobQueue(pool);
     return {
       settings,
-      stores: postgresStores(db, queue),
+      stores: postgresStores(db, pool, queue),
       ...sendersFor(settings),
       runJobs: queue.run,
       shareSockets: (sockets) => shareSockets(sockets, pool),

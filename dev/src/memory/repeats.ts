@@ -1,4 +1,4 @@
-import type { DataItem } from '@pindocket/contract';
+import { type DataItem, Problem } from '@pindocket/contract';
 import type { FirstWrite, RepeatStore } from '@pindocket/server/repeats/repeats.store';
 import type { OpenTable } from './tables';
 
@@ -9,9 +9,8 @@ export function repeatsInMemory(open: OpenTable): RepeatStore {
   const repeats = open<FirstWrite & { createdAt: Date }>('repeats');
   return {
     async record(userId, key, write) {
-      if (repeats.get(`${userId} ${key}`)) return false;
+      if (repeats.get(`${userId} ${key}`)) throw new Problem('key_reused');
       repeats.set(`${userId} ${key}`, { ...write, createdAt: new Date() });
-      return true;
     },
     find: async (userId, key) => repeats.get(`${userId} ${key}`),
     forgetBefore: async (moment) =>

@@ -1,4 +1,3 @@
-import { hash } from 'node:crypto';
 import { Kysely, PostgresDialect, type PostgresPoolClient, sql } from 'kysely';
 import pg from 'pg';
 import type { Database, Tables } from './tables';
@@ -14,24 +13,55 @@ export const PREPARED = sql.raw(PREPARED_MARK);
 /** A value as a `jsonb` parameter. */
 export const jsonb = <Value>(value: Value) => sql<Value>`${JSON.stringify(value)}::jsonb`;
 
-function preparing(client: pg.PoolClient): PostgresPoolClient {
-  async function query(text: string, values: unknown[]) {
-    const name = text.endsWith(PREPARED_MARK) ? hash('sha1', text) : undefined;
-    // Several statements in one text give a list of results.
-    return [await client.query({ text, values, name })].flat().at(-1);
-  }
-  return { query, release: () => client.release() } as unknown as PostgresPoolClient;
+const preparedNames = new Map<string, string>();
+
+function nameOf(text: string): string | undefined {
+  if (!text.endsWith(PREPARED_MARK)) return undefined;
+  if (!preparedNames.has(text)) preparedNames.set(text, `prepared ${preparedNames.size}`);
+  return preparedNames.get(text);
 }
+
+export type Send = (text: string, values: readonly unknown[]) => Promise<pg.QueryResult>;
+
+export const senderOn =
+  (client: pg.PoolClient): Send =>
+  async (text, values) => {
+    const result = await client.query({ text, values: values as unknown[], name: nameOf(text) });
+    // Several statements in one text give a list of results.
+    return Array.isArray(result) ? (result.at(-1) as pg.QueryResult) : result;
+  };
+
+interface Connections {
+  connect(): Promise<{ query: Send; release(): void }>;
+  end(): Promise<void>;
+}
+
+export const databaseOn = (pool: Connections): Database =>
+  new Kysely<Tables>({
+    dialect: new PostgresDialect({
+      pool: pool as Connections & { connect(): Promise<PostgresPoolClient> },
+    }),
+  });
 
 export function connect(connectionString: string): { db: Database; pool: pg.Pool } {
   const types = new pg.TypeOverrides();
   types.setTypeParser(pg.types.builtins.INT8, Number);
-  const pool = new pg.Pool({ connectionString, types, max: 10, connectionTimeoutMillis: 10_000 });
+  const pool = new pg.Pool({
+    connectionString,
+    types,
+    max: 10,
+    connectionTimeoutMillis: 10_000,
+    pipeline: true,
+  });
   // A cut connection fails its own query and is then replaced. Unheard, it would end the process.
   pool.on('error', () => undefined);
   pool.on('connect', (client) => client.on('error', () => undefined));
-  const dialect = new PostgresDialect({
-    pool: { connect: async () => preparing(await pool.connect()), end: () => pool.end() },
+  const db = databaseOn({
+    async connect() {
+      const client = await pool.connect();
+      return { query: senderOn(client), release: () => client.release() };
+    },
+    end: () => pool.end(),
   });
-  return { db: new Kysely<Tables>({ dialect }), pool };
+  return { db, pool };
 }

@@ -1,3 +1,4 @@
+import type pg from 'pg';
 import { HOLD_SERVICES, configurationSql } from '../configuration/configuration.sql';
 import { OutdatedConfiguration } from '../configuration/configuration.store';
 import { historySql } from '../history/history.sql';
@@ -16,7 +17,7 @@ import { NO_TRANSACTION, commitHooks } from './commitHooks';
 import { isDeadlock } from './failures';
 import type { Database } from './tables';
 import { turnTaker } from './takeTurns';
-import { inTransaction } from './transaction';
+import { type Opening, inTransaction } from './transaction';
 
 const tablesOn = (db: Database) => ({
   configuration: configurationSql(db),
@@ -31,17 +32,21 @@ const tablesOn = (db: Database) => ({
   schedules: schedulesSql(db),
 });
 
-export function postgresStores(db: Database, queue: JobQueue): Stores {
+export function postgresStores(db: Database, pool: pg.Pool, queue: JobQueue): Stores {
   const signals = newSignals();
   const takeTurn = turnTaker();
 
   const transact = <Result>(work: (stores: Stores) => Promise<Result>, version?: number) =>
     takeTurn(async (patience) => {
-      const opening = version === undefined ? patience : [...patience, ...HOLD_SERVICES];
+      const opening: Opening = {
+        statements: version === undefined ? patience : [...patience, ...HOLD_SERVICES],
+        check([current]) {
+          if ((current as { version: number } | undefined)?.version !== version)
+            throw new OutdatedConfiguration();
+        },
+      };
       const { hooks, runLastSteps, runEffects } = commitHooks();
-      const result = await inTransaction(db, opening, async (transaction, [current]) => {
-        if ((current as { version: number } | undefined)?.version !== version)
-          throw new OutdatedConfiguration();
+      const result = await inTransaction(pool, opening, async (transaction) => {
         const stores: Stores = {
           ...tablesOn(transaction),
           ...hooks,

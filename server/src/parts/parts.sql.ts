@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { PREPARED, jsonb } from '../database/connect';
 import type { Database } from '../database/tables';
 import { oneOf } from '../database/oneOf';
+import { writeAhead } from '../database/pipeline';
 import {
   CLERICAL_KINDS,
   type ItemParts,
@@ -14,13 +15,16 @@ import {
 export const partsSql = (db: Database): PartStore => ({
   async put(kind, parts) {
     if (parts.length === 0) return;
-    await sql`
+    await writeAhead(
+      db,
+      sql`
       insert into item_parts (item_id, kind, id, record, internal)
       select record ->> 'itemId', ${kind}, record ->> 'id', record, internal
       from jsonb_to_recordset(${jsonb(parts)}) as part (record jsonb, internal jsonb)
       on conflict (item_id, kind, id)
         do update set record = excluded.record, internal = excluded.internal
-      ${PREPARED}`.execute(db);
+      ${PREPARED}`,
+    );
   },
 
   find: <Kind extends PartKind>(kind: Kind, itemId: string, id: string) =>

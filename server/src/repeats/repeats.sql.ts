@@ -1,18 +1,19 @@
+import { Problem } from '@pindocket/contract';
 import { sql } from 'kysely';
 import { PREPARED } from '../database/connect';
 import type { Database } from '../database/tables';
+import { writeAhead } from '../database/pipeline';
 import type { RepeatStore } from './repeats.store';
 
 export const repeatsSql = (db: Database): RepeatStore => ({
-  async record(userId, key, { fingerprint, answer }) {
-    const { numInsertedOrUpdatedRows } = await db
-      .insertInto('repeats')
-      .values({ user_id: userId, key, fingerprint, answer: JSON.stringify(answer ?? null) })
-      .onConflict((conflict) => conflict.doNothing())
-      .modifyEnd(PREPARED)
-      .executeTakeFirstOrThrow();
-    return numInsertedOrUpdatedRows === 1n;
-  },
+  record: (userId, key, { fingerprint, answer }) =>
+    writeAhead(
+      db,
+      sql`
+      insert into repeats (user_id, key, fingerprint, answer)
+      values (${userId}, ${key}, ${fingerprint}, ${JSON.stringify(answer ?? null)}) ${PREPARED}`,
+      () => new Problem('key_reused'),
+    ),
 
   find: (userId, key) =>
     db

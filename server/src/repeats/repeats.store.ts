@@ -4,8 +4,8 @@ export interface FirstWrite {
 }
 
 export interface RepeatStore {
-  /** False where the key is taken. It waits for a transaction that is taking the same key. */
-  record(userId: string, key: string, write: FirstWrite): Promise<boolean>;
+  /** Fails the transaction with `key_reused` where another has taken the key, or is about to. */
+  record(userId: string, key: string, write: FirstWrite): Promise<void>;
   find(userId: string, key: string): Promise<FirstWrite | undefined>;
   /**
    * Keeps the keys of creates, whose answer is an item at its first version. A draft may wait on a

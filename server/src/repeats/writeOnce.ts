@@ -44,8 +44,7 @@ export async function writeOnce<Answer>(
   try {
     return await stores.transaction(async (transaction) => {
       const answer = await rule({ stores: transaction, actor });
-      const isFirst = await transaction.repeats.record(actor.userId, key, { fingerprint, answer });
-      if (!isFirst) throw new Problem('key_reused');
+      await transaction.repeats.record(actor.userId, key, { fingerprint, answer });
       return answer;
     }, version);
   } catch (error) {

@@ -1,9 +1,9 @@
 import type { DataItem } from '@pindocket/contract';
 import { sql } from 'kysely';
 import { PREPARED, jsonb } from '../../database/connect';
-import { isUniqueViolation } from '../../database/failures';
 import { oneOf } from '../../database/oneOf';
 import type { Database } from '../../database/tables';
+import { writeAhead, writeNow } from '../../database/pipeline';
 import { sequencesIn } from '../itemIds';
 import type { ItemService, ItemStore } from '../items.store';
 import { tagTaken } from '../tags';
@@ -19,11 +19,9 @@ const LOCKS = { update: sql`for no key update`, share: sql`for share` };
 const asRows = (service: ItemService, items: readonly DataItem[]) =>
   sql`jsonb_populate_recordset(null::items, ${jsonb(items.map((item) => rowFrom(service, item)))})`;
 
-async function write(db: Database, service: ItemService, statement: Sql): Promise<void> {
-  await statement.execute(db).catch((error: unknown) => {
-    throw isUniqueViolation(error) ? tagTaken(service) : error;
-  });
-}
+// A taken tag must be thrown at once, for the caller to say which item it belongs to.
+const write = (db: Database, service: ItemService, statement: Sql) =>
+  service.tagField ? writeNow(db, statement, () => tagTaken(service)) : writeAhead(db, statement);
 
 export const itemsSql = (db: Database): ItemStore => ({
   async find(service, ids, lock) {
@@ -72,9 +70,12 @@ export const itemsSql = (db: Database): ItemStore => ({
     ),
 
   async raiseRevision(service, { sequence }) {
-    await sql`
+    await writeAhead(
+      db,
+      sql`
       update items set revision = revision + 1 where ${inService(service)} and sequence = ${sequence}
-      ${PREPARED}`.execute(db);
+      ${PREPARED}`,
+    );
   },
 
   async retitle(service, lookup, targets) {
