@@ -4,6 +4,12 @@ import type { ItemService } from '../items.store';
 
 export type Sql = RawBuilder<unknown>;
 
+export const allOf = (parts: Sql[]): Sql =>
+  parts.length > 0 ? sql`(${sql.join(parts, sql` and `)})` : sql`true`;
+
+// A needle holds only letters, digits and spaces, so none of it is special to LIKE.
+export const hasNeedle = (needle: string): Sql => sql`search_text like ${`%${needle}%`}`;
+
 // Keys and service IDs are written as literals, never as parameters: only then does the planner
 // match an expression to its index, and a service to its partition.
 
@@ -39,3 +45,7 @@ export const indexed = (field: FieldDef): Sql => indexedPart(field, comparable(f
 
 /** The ID and the title have no index of their own, since the search index finds them. */
 export const isFoundBySearch = ({ key }: FieldDef): boolean => key === 'id' || key === 'title';
+
+/** These have a second index, which holds the items that have a value in list order. */
+export const isWalkedByValue = ({ type }: FieldDef): boolean =>
+  type === 'number' || type === 'date' || type === 'bool';

@@ -9,9 +9,10 @@ import {
 } from '@pindocket/contract';
 import { type SqlBool, sql } from 'kysely';
 import type { Database } from '../../database/tables';
-import { type Sql, indexed, isFoundBySearch } from './expressions';
+import { SEARCH_TEXT_BEYOND_ASCII, charactersOf } from './contains';
+import { type Sql, allOf, indexed, isFoundBySearch, isWalkedByValue } from './expressions';
 import { sortKey } from './sortKey';
-import { allOf, passes } from './where';
+import { passes } from './where';
 
 export const INDEX_PREFIX = 'field_';
 
@@ -19,17 +20,20 @@ interface Index {
   /** The field or preset that it serves. */
   purpose: string;
   keys: Sql[];
+  using?: 'gin';
   where?: Sql;
 }
 
 const LIST_ORDER = sql`sequence desc`;
+// Every reader goes through a GIN index's unsorted entries, and one writer in a while sorts them all in.
+const SHORT_PENDING_LIST = ' with (gin_pending_list_limit = 512)';
 const keyOf = (field: FieldDef) => sql`(${indexed(field)})`;
 
 export const partitionName = (service: ServiceDef): string => `items_of_${service.id}`;
 
 /**
  * One index finds a value's rows in list order, and a second walks that order for a range of values.
- * The title's one index sorts by it.
+ * A text's second index holds its characters. The title's one index sorts by it.
  */
 function fieldIndexes(field: FieldDef): Index[] {
   if (field.key === 'title')
@@ -38,7 +42,9 @@ function fieldIndexes(field: FieldDef): Index[] {
     ];
   if (isFoundBySearch(field)) return [];
   const byValue = { purpose: field.key, keys: [keyOf(field), LIST_ORDER] };
-  if (field.type !== 'number' && field.type !== 'date') return [byValue];
+  if (field.type === 'text')
+    return [byValue, { purpose: field.key, using: 'gin', keys: [charactersOf(field)] }];
+  if (!isWalkedByValue(field)) return [byValue];
   return [
     byValue,
     { ...byValue, keys: [LIST_ORDER, keyOf(field)], where: sql`${indexed(field)} is not null` },
@@ -68,19 +74,23 @@ function presetIndexes(service: ServiceDef, { id, conditions }: PresetFilter): I
 
 /** What follows `on` for each index that a service needs, by a name that changes when that does. */
 export function wantedIndexes(db: Database, service: ServiceDef): Map<string, Sql> {
-  const indexes = [
+  const indexes: Index[] = [
+    { purpose: 'search', keys: [LIST_ORDER], where: SEARCH_TEXT_BEYOND_ASCII },
     ...filterableFields(service).flatMap(fieldIndexes),
     ...service.presetFilters.flatMap((preset) => presetIndexes(service, preset)),
   ];
   return new Map(
-    indexes.map(({ purpose, keys, where }) => {
+    indexes.map(({ purpose, keys, using, where }) => {
       // The builder writes a condition's values as escaped literals, since a definition takes no parameters.
       const whole = db.schema
         .createIndex('any')
         .on(partitionName(service))
         .expression(sql.join(keys));
-      const statement = (where ? whole.where(where.$castTo<SqlBool>()) : whole).compile().sql;
-      const definition = statement.slice(statement.indexOf(' on ') + ' on '.length);
+      const typed = using ? whole.using(using) : whole;
+      const statement = (where ? typed.where(where.$castTo<SqlBool>()) : typed).compile().sql;
+      const definition =
+        statement.slice(statement.indexOf(' on ') + ' on '.length) +
+        (using ? SHORT_PENDING_LIST : '');
       return [
         `${INDEX_PREFIX}${purpose}_${hash('sha1', definition).slice(0, 12)}`,
         sql.raw(definition),

@@ -33,7 +33,7 @@ export const itemsSql = (db: Database): ItemStore => ({
     return rows.map(itemFrom);
   },
 
-  list: async (query, page) => (await listRows(db, query, page)).map(itemFrom),
+  list: (query, page) => listRows(db, query, page),
 
   async count(query, cap) {
     const { rows } = await sql<{ count: number }>`

@@ -1,22 +1,26 @@
+import type { DataItem, Test } from '@pindocket/contract';
 import { sql } from 'kysely';
 import type { Database } from '../../database/tables';
 import type { ItemQuery, ItemSort, PageRequest } from '../items.store';
-import { type Sql, inService, isFoundBySearch } from './expressions';
-import type { ItemRow } from './rows';
+import { type Sql, allOf, inService, isFoundBySearch, isWalkedByValue } from './expressions';
+import { type ItemRow, itemFrom } from './rows';
 import { sortKey } from './sortKey';
-import { allOf, whereFor } from './where';
+import { whereFor } from './where';
 
 // Looking for a word in a row costs far less than taking a field out of it.
 const PROBED_ROWS = { forWords: 5000, forFields: 600 };
 const WALKED_ROWS = 50_000;
 
 async function select(db: Database, from: Sql, where: Sql[], order: Sql, limit: number) {
-  // One JSON value is parsed faster than a row for each item.
-  const { rows } = await sql<{ page: ItemRow[] | null }>`
-    select json_agg(page) as page from (
+  // One array of like objects is parsed faster than a row for each item, or than nested ones.
+  const { rows } = await sql<{ records: ItemRow['record'][] | null; revisions: number[] | null }>`
+    select json_agg(record) as records, json_agg(revision) as revisions from (
       select record, revision from ${from} where ${allOf(where)} order by ${order} limit ${limit}
     ) as page`.execute(db);
-  return rows[0]?.page ?? [];
+  const [page] = rows;
+  return (page?.records ?? []).map((record, index) =>
+    itemFrom({ record, revision: page?.revisions?.[index] as number }),
+  );
 }
 
 const olderThan = (sequence?: number) =>
@@ -39,13 +43,16 @@ async function probeThenGather(db: Database, query: ItemQuery, { limit, after }:
   const probed = query.needles?.length ? PROBED_ROWS.forWords : PROBED_ROWS.forFields;
   const rows = await walk(db, query, probed, limit, after?.sequence);
   const missing = () => limit - rows.length;
-  const reached = () => rows.at(-1)?.record.sequence ?? after?.sequence;
+  const reached = () => rows.at(-1)?.sequence ?? after?.sequence;
   if (rows.length > 0 && missing() > 0)
     rows.push(...(await walk(db, query, WALKED_ROWS, missing(), reached())));
   if (missing() === 0) return rows;
   const rest = [whereFor(query), ...olderThan(reached())];
   return [...rows, ...(await select(db, sql`items`, rest, sql`sequence + 0 desc`, missing()))];
 }
+
+const isServedInOrder = ({ field, op, value }: Test) =>
+  op === 'neq' ? value === null && isWalkedByValue(field) : value !== null;
 
 /** Whether some index gives the query's rows already in list order. */
 function hasOrderedIndex({ needles = [], tests = [] }: ItemQuery): boolean {
@@ -54,7 +61,7 @@ function hasOrderedIndex({ needles = [], tests = [] }: ItemQuery): boolean {
     tests.some(({ op, field }) => op === 'contains' || isFoundBySearch(field))
   )
     return false;
-  return tests.length === 0 || tests.some(({ op, value }) => op !== 'neq' && value !== null);
+  return tests.length === 0 || tests.some(isServedInOrder);
 }
 
 /** The rows that have a key, then the blank ones: two walks that one index serves in either direction. */
@@ -67,7 +74,7 @@ async function sorted(
   const key = sortKey(sort);
   const keyed = [whereFor(query), sql`${key} is not null`];
   const blank = [whereFor(query), sql`${key} is null`];
-  if (after?.key === null) blank.push(sql`sequence < ${after.sequence}`);
+  if (after?.key === null) blank.push(...olderThan(after.sequence));
   else if (after) {
     keyed.push(
       sort.descending
@@ -84,7 +91,7 @@ async function sorted(
   ];
 }
 
-export function listRows(db: Database, query: ItemQuery, page: PageRequest): Promise<ItemRow[]> {
+export function listRows(db: Database, query: ItemQuery, page: PageRequest): Promise<DataItem[]> {
   if (page.sort) return sorted(db, query, page.sort, page);
   if (!hasOrderedIndex(query)) return probeThenGather(db, query, page);
   const where = [whereFor(query), ...olderThan(page.after?.sequence)];

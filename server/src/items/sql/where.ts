@@ -1,25 +1,22 @@
-import { type FieldDef, type FieldValue, type Test, foldText, wordsOf } from '@pindocket/contract';
+import { type FieldDef, type FieldValue, type Test, wordsOf } from '@pindocket/contract';
 import { sql } from 'kysely';
 import { oneOf } from '../../database/oneOf';
 import type { ItemQuery } from '../items.store';
+import { contains } from './contains';
 import {
   INDEXED_LENGTH,
   type Sql,
+  allOf,
   comparable,
+  hasNeedle,
   inService,
   indexed,
   indexedPart,
   isFoundBySearch,
 } from './expressions';
 
-export const allOf = (parts: Sql[]): Sql =>
-  parts.length > 0 ? sql`(${sql.join(parts, sql` and `)})` : sql`true`;
-
 const anyOf = (parts: Sql[]): Sql =>
   parts.length > 0 ? sql`(${sql.join(parts, sql` or `)})` : sql`false`;
-
-// A needle holds only letters, digits and spaces, so none of it is special to LIKE.
-const hasNeedle = (needle: string): Sql => sql`search_text like ${`%${needle}%`}`;
 
 function equals(field: FieldDef, value: FieldValue): Sql {
   if (isFoundBySearch(field))
@@ -37,19 +34,6 @@ function differs(field: FieldDef, value: FieldValue): Sql {
   // As ranges, the index finds the few rows that differ among many that are equal.
   const key = indexed(field);
   return sql`(${key} < ${value} or ${key} > ${value} or ${key} is null)`;
-}
-
-function contains(field: FieldDef, text: string): Sql {
-  if (field.type === 'choice') {
-    const options = (field.options ?? []).filter((option) => foldText(option).includes(text));
-    return sql`${indexed(field)} ${oneOf(options)}`;
-  }
-  // The first two follow from the last, and each gives the planner an index to start from.
-  return allOf([
-    hasNeedle(wordsOf(text)),
-    sql`${indexed(field)} is not null`,
-    sql`strpos(${comparable(field)}, ${text}) > 0`,
-  ]);
 }
 
 export function passes(test: Test): Sql {
