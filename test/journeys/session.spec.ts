@@ -1,5 +1,7 @@
 import { invitationLink, routes } from '@pindocket/contract';
 import type { Page } from '@playwright/test';
+import { AttachmentsPage, aFreshJob } from '../pages/AttachmentsPage';
+import { DetailsPage } from '../pages/DetailsPage';
 import { HomePage } from '../pages/HomePage';
 import { RegisterPage } from '../pages/RegisterPage';
 import { SettingsPage } from '../pages/SettingsPage';
@@ -73,6 +75,43 @@ test('a revoked session returns to Register, and a new code is all that it takes
   await form.field('Registration code').fill(await site.invite('tech'));
   await form.submit();
   await expect(new HomePage(page).tiles).toHaveCount(6);
+});
+
+test('a session that ends under the pen loses neither the signature nor its action', async ({
+  site,
+  openPhone,
+  setOffline,
+  allowErrors,
+}) => {
+  allowErrors(httpStatus(401));
+  const { id, api, attachments } = await aFreshJob(site);
+  for (const { id: entryId } of (await api.details(id)).checklist) {
+    await api.ok(routes.setChecklistEntry, { params: { id, entryId }, body: { done: true } });
+  }
+  const page = await openPhone('tech');
+  const session = await sessionOf(page, site.origin);
+  const details = new DetailsPage(page);
+  await details.open('Work orders', id);
+  await details.act('Complete');
+  await new AttachmentsPage(page).sign();
+
+  // Coming back online makes the requests that meet the 401.
+  await setOffline(page, true);
+  await session.ok(routes.endSession);
+  await setOffline(page, false);
+  await expect(page.getByText('Save or discard this')).toBeVisible();
+  await details.button('Save').tap();
+
+  const form = new RegisterPage(page);
+  await expect(form.heading).toBeVisible();
+  await page.goto(appAddress(site.origin));
+  await expect(page.getByText('Your session has ended')).toBeVisible();
+  await form.field('Registration code').fill(await site.invite('tech'));
+  await form.submit();
+  await expect.poll(attachments).toMatchObject([{ type: 'signature' }]);
+  await details.open('Work orders', id);
+  await details.button('Send').first().tap();
+  await expect(details.heading).toContainText('Completed');
 });
 
 test('unregistering revokes the session, and a restart does not bring it back', async ({

@@ -45,7 +45,7 @@ test('Ready offline waits for the files of own work', async () => {
   await refresh();
   await waitFor(() => expect(files.download).toHaveBeenCalled());
   expect(screen.queryByText(/^Ready offline/)).toBeNull();
-  expect(screen.getByText('Fetching photos and plans…')).toBeOnTheScreen();
+  expect(screen.getByText('Fetching files…')).toBeOnTheScreen();
 
   await act(async () => finish());
   expect(await screen.findByText(/^Ready offline/)).toBeOnTheScreen();
@@ -55,11 +55,11 @@ test('files that did not arrive are told of, also after a restart, until a refre
   const adapters = await phoneWithWork();
   adapters.files.download.mockRejectedValueOnce(new Error('No signal'));
   await refresh();
-  await screen.findByText(/^Some photos or plans are missing/);
+  await screen.findByText(/^Some files are missing/);
 
   await restart({ adapters });
   await show();
-  await screen.findByText(/^Some photos or plans are missing/);
+  await screen.findByText(/^Some files are missing/);
   await refresh();
   expect(await screen.findByText(/^Ready offline/)).toBeOnTheScreen();
 });
@@ -67,7 +67,7 @@ test('files that did not arrive are told of, also after a restart, until a refre
 test('files beyond the budget are told of', async () => {
   await phoneWithWork(anAttachment({ sizeBytes: 201 * 2 ** 20 }));
   await refresh();
-  expect(await screen.findByText(/^Not all photos and plans fit/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^Not all files fit/)).toBeOnTheScreen();
 });
 
 test('a file that the server no longer has is not waited for', async () => {

@@ -16,9 +16,9 @@ export const offline = {
     ready: 'Ready offline · {{when}}',
     partly: 'Not all {{names}} fit · {{when}}',
     files: {
-      fetching: 'Fetching photos and plans…',
-      missing: 'Some photos or plans are missing · {{when}}',
-      cut: 'Not all photos and plans fit · {{when}}',
+      fetching: 'Fetching files…',
+      missing: 'Some files are missing · {{when}}',
+      cut: 'Not all files fit · {{when}}',
     },
     preparing: 'Getting ready…',
     notReady: 'Not ready offline',

@@ -5,13 +5,16 @@ import { NewItemScreen } from '@/screens/details/NewItemScreen';
 import { allDrafts } from '@/store/drafts.store';
 import { startNew } from '@/utils/drafts/draft';
 import { stubRoute } from '../../../test/api';
-import { press, restart } from '../../../test/details';
+import { detailsOf, press, restart } from '../../../test/details';
 import { aConfig, aService, anItem } from '../../../test/fixtures';
-import { ITEM, queuedPayloads } from '../../../test/media';
+import { ITEM, anAttachment, queuedPayloads } from '../../../test/media';
 import { registerPhone, renderScreen } from '../../../test/render';
+import { rememberDetails } from '../items';
+import { outbox } from '../outbox/outbox';
 import { sendDraft } from '../drafts/sendDraft';
 import { capturesFor } from './captures';
 import { addFromGallery } from './gallery';
+import { sweepUnsentFiles } from './sweep';
 
 jest.mock('expo-image-picker', () => ({
   ...jest.requireActual('expo-image-picker'),
@@ -64,6 +67,44 @@ test('a voice clip that found storage full is saved at the second try', async ()
   await save();
   const [queued] = await queuedPayloads();
   expect([...files.stored]).toEqual([[queued?.file, 'file:///cache/clip.m4a']]);
+});
+
+async function killedWithAnUnrecordedVideo() {
+  const adapters = await registerPhone();
+  const full = jest.spyOn(adapters.storage, 'setItem').mockRejectedValue(new Error('Full'));
+  await expect(capturesFor(ITEM).saveVideo('file:///cache/clip.mov', 4000)).rejects.toThrow();
+  full.mockRestore();
+  await restart({ adapters });
+  return adapters;
+}
+
+test('a video that found storage full outlives a kill, and is queued once there is room', async () => {
+  const filmedFrom = Date.now();
+  const { storage, files } = await killedWithAnUnrecordedVideo();
+  const filmedBy = Date.now();
+  const full = jest.spyOn(storage, 'setItem').mockRejectedValue(new Error('Full'));
+  await sweepUnsentFiles().catch(() => undefined);
+  full.mockRestore();
+  await sweepUnsentFiles();
+  await sweepUnsentFiles();
+
+  const ops = await outbox.queuedUploads();
+  expect(ops).toMatchObject([
+    { ...ITEM, payload: { type: 'video', mimeType: 'video/quicktime', durationMs: 4000 } },
+  ]);
+  const { payload, moment } = ops[0]!;
+  expect(files.stored.get(payload.file)).toBe('file:///cache/clip.mov');
+  expect(files.stored.get(payload.thumbFile ?? '')).toBe('file:///cache/poster.jpg');
+  expect(Date.parse(moment.shown)).toBeGreaterThanOrEqual(filmedFrom);
+  expect(Date.parse(moment.shown)).toBeLessThanOrEqual(filmedBy);
+});
+
+test('the leftover of a video that has arrived is not queued again', async () => {
+  const { files } = await killedWithAnUnrecordedVideo();
+  const id = /unsent\/([^.]+)/.exec([...files.stored.keys()].join())?.[1];
+  rememberDetails({ ...detailsOf(anItem()), attachments: [anAttachment({ id })] });
+  await sweepUnsentFiles();
+  expect([await queuedPayloads(), files.stored.size]).toEqual([[], 0]);
 });
 
 test("a capture that outlasts its session never becomes the next user's", async () => {

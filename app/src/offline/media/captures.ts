@@ -8,6 +8,7 @@ import { currentWorkspace } from '@/store/workspace.store';
 import { ExplainedError } from '@/utils/describeError';
 import { explainNotStored } from '../notStored';
 import { outbox } from '../outbox/outbox';
+import { type Extension, MIME_TYPES, clipPath, posterPath } from './captureFiles';
 import { type DraftPhoto, draftPhotos } from './draftPhotos';
 import { unsentPath } from './folders';
 import { sourceAt } from './sources';
@@ -20,17 +21,9 @@ export const destinationSchema = z.union([
 /** What a capture is for: an item, or the draft of a new one. */
 export type Destination = z.infer<typeof destinationSchema>;
 
-const MIME_TYPES = {
-  jpg: 'image/jpeg',
-  png: 'image/png',
-  mp4: 'video/mp4',
-  mov: 'video/quicktime',
-  m4a: 'audio/mp4',
-};
-
 interface Capture extends Omit<UploadPayload, 'file' | 'thumbFile' | 'mimeType' | 'sizeBytes'> {
   uri: string;
-  extension: keyof typeof MIME_TYPES;
+  extension: Extension;
 }
 
 type KeptCapture = Omit<DraftPhoto, 'draftId'>;
@@ -42,13 +35,20 @@ async function keepPoster(clip: string, path: string): Promise<string> {
 }
 
 /** Moves the file out of the cache, which the system may empty. */
-async function keepFile({ uri, extension, ...described }: Capture): Promise<KeptCapture> {
+async function keepFile(
+  destination: Destination,
+  { uri, extension, ...described }: Capture,
+): Promise<KeptCapture> {
   const minutes = minutesExceeded(described.type, described.durationMs);
   if (minutes) throw new ExplainedError(t('media.tooLong', { minutes }));
 
   const id = randomUUID();
   const moment = outbox.captureMoment();
-  const [file, poster] = [unsentPath(id, extension), unsentPath(id, 'poster.jpg')];
+  const { durationMs } = described;
+  const file =
+    durationMs !== undefined && 'itemId' in destination
+      ? clipPath({ id, itemId: destination.itemId, durationMs, moment }, extension)
+      : unsentPath(id, extension);
   try {
     const sizeBytes = await getAdapters().files.adopt(uri, file).catch(explainNotStored);
     if (sizeBytes > LIMITS.uploadBytes) {
@@ -57,7 +57,7 @@ async function keepFile({ uri, extension, ...described }: Capture): Promise<Kept
     // A clip with no picture for the grid is still evidence.
     const thumbFile =
       described.type === 'video'
-        ? await keepPoster(file, poster).catch(() => undefined)
+        ? await keepPoster(file, posterPath(id)).catch(() => undefined)
         : undefined;
     const payload = { ...described, file, thumbFile, sizeBytes, mimeType: MIME_TYPES[extension] };
     return { id, moment, payload };
@@ -85,19 +85,21 @@ export function capturesFor(destination: Destination) {
   async function save(capture: Capture): Promise<string> {
     // What was still being prepared when its user left must not become the next user's work.
     if (closed.aborted) throw new Problem('session_ended');
-    const kept = unrecorded.get(capture.uri) ?? (await keepFile(capture));
-    unrecorded.delete(capture.uri);
+    // A recorder may write its next clip to the same address.
+    const key = `${capture.uri} ${capture.durationMs}`;
+    const kept = unrecorded.get(key) ?? (await keepFile(destination, capture));
+    unrecorded.delete(key);
     try {
       await record(destination, kept);
       return kept.id;
     } catch (error) {
-      unrecorded.set(capture.uri, kept);
+      unrecorded.set(key, kept);
       throw error;
     }
   }
 
   return {
-    /** The user has given up on whatever could not be recorded. The sweep takes what this misses. */
+    /** The user has given up on whatever could not be recorded. */
     async dropUnrecorded() {
       const dropped = [...unrecorded.values()];
       unrecorded.clear();

@@ -84,7 +84,7 @@ test('a photo that cannot be stored is reported, never shown as saved', async ()
   const { files } = await show(true);
   files.adopt.mockRejectedValueOnce(new Error('No space left'));
   await press('Take photo');
-  expect(await screen.findAllByText(/space/)).not.toEqual([]);
+  expect(await screen.findByText(/space/)).toBeOnTheScreen();
   expect(navigationRef.getCurrentRoute()?.name).toBe('Camera');
   expect(await queuedPayloads()).toEqual([]);
 });
@@ -95,7 +95,7 @@ async function filmOntoFullStorage() {
   await press('Start recording');
   const full = jest.spyOn(adapters.storage, 'setItem').mockRejectedValue(new Error('Full'));
   await press('Stop recording');
-  await screen.findAllByText(/Free some space/);
+  await screen.findByText(/Free some space/);
   return { ...adapters, full };
 }
 

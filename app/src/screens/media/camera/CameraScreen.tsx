@@ -99,7 +99,7 @@ export function CameraScreen({ navigation, route }: ScreenProps<'Camera'>) {
       >
         {saveAgain && (
           <View style={styles.unsaved}>
-            <Notice tone="danger" message={t('offline.notStored')} />
+            <Notice tone="danger" message={t('media.notSavedYet')} />
             <Button
               variant="accent"
               label={t('media.saveAgain')}
