@@ -1,6 +1,9 @@
+const app = require('@pindocket/app/metro.config');
 const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
+// The journeys run on code that is compiled as the phone's is.
+config.transformer.getTransformOptions = app.transformer.getTransformOptions;
 // Serves the barcode decoder as a file, as it does fonts and pictures.
 config.resolver.assetExts.push('wasm');
 

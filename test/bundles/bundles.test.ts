@@ -39,8 +39,8 @@ describe.each(await exportBundles())('the $platform production bundle', (bundle)
     expect(sources).not.toContain(`${paper}/index.js`);
   });
 
-  test('is Hermes bytecode of under 6 MB', () => {
+  test('is Hermes bytecode of under 5.55 MB', () => {
     expect(bytecode.toString('hex', 0, 8)).toBe(HERMES_MAGIC);
-    expect(bytecode.length).toBeLessThan(6_000_000);
+    expect(bytecode.length).toBeLessThan(5_550_000);
   });
 });

@@ -1,0 +1,10 @@
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+// Babel compiles imports, as in a bare React Native app. Expo's own transform wraps every export in
+// a getter, which adds 230 kB of bytecode.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: false, inlineRequires: false },
+});
+
+module.exports = config;
