@@ -44,6 +44,7 @@ const config: ExpoConfig = {
     './plugins/withoutRemotePush',
     './plugins/withoutCleartext',
     './plugins/withoutICloudBackup',
+    './plugins/withSourceMapApart',
     ['./plugins/withStorageSize', { megabytes: 64 }],
     ['expo-audio', { microphonePermission, enableBackgroundPlayback: false }],
     'expo-background-task',
