@@ -70,9 +70,19 @@ function todayIn(timeZone: string): string {
   }
 }
 
+let lastAsked = { timeZone: '', minute: 0, today: '' };
+
+/** Every row of a list asks, and formatting a date is slow. A day begins only on a whole minute. */
+function recentTodayIn(timeZone: string): string {
+  const minute = Math.floor(Date.now() / 60_000);
+  if (lastAsked.timeZone !== timeZone || lastAsked.minute !== minute)
+    lastAsked = { timeZone, minute, today: todayIn(timeZone) };
+  return lastAsked.today;
+}
+
 export const ruleContextOf = (config: UserConfig): RuleContext => ({
   userId: config.user.id,
-  today: todayIn(config.installation.timeZone),
+  today: recentTodayIn(config.installation.timeZone),
 });
 
 export function useRuleContext(): RuleContext {

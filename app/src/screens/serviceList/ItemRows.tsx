@@ -16,6 +16,9 @@ const BUTTON_CLEARANCE = 76;
 // New items arrive at the top, where they should be seen and not held out of view.
 const STAY_AT_TOP = { disabled: true };
 
+// The list would fill the screen two rows at a time, and lay itself out again after each pair.
+const FIRST_DRAW = { initialDrawBatchSize: 8 };
+
 const keyOf = (item: DataItem) => item.id;
 
 interface Props {
@@ -60,6 +63,7 @@ export function ItemRows({ list, question }: Props) {
       data={list.items}
       keyExtractor={keyOf}
       renderItem={renderItem}
+      overrideProps={FIRST_DRAW}
       onEndReached={list.loadMore}
       onEndReachedThreshold={2}
       maintainVisibleContentPosition={STAY_AT_TOP}
