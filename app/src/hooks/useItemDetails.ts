@@ -51,6 +51,13 @@ export function useItemFetch(itemId: string) {
   };
 }
 
+/** What the user may do with an item. Their unsent work has no bearing on it. */
+export function useRights(itemId: string) {
+  const config = useConfigStore((state) => state.config);
+  const entry = useEntry(itemId);
+  return config && entry && showDetails(config, entry, [])?.rights;
+}
+
 /** What is in memory of an item, with the user's unsent work over it. */
 export function useShownDetails(itemId: string) {
   const { queue } = useWorkspace();

@@ -3,11 +3,14 @@ import { useDraftCount } from '@/store/drafts.store';
 import { useWorkspace } from '@/store/workspace.store';
 import { useUnreadableWork } from './useUnreadableWork';
 
-export function useUnsentCounts() {
+/** Work that is on its way changes with every tick, so a caller that will not show it leaves it at 0. */
+export function useUnsentCounts({ withWaiting = true } = {}) {
   const { state } = useWorkspace().queue;
-  const all = useStore(state, ({ ops }) => ops.length) + useUnreadableWork().length;
-  const waiting = useStore(state, ({ ops }) => ops.filter((op) => op.state !== 'failed').length);
-  return { waiting, failed: all - waiting, drafts: useDraftCount() };
+  const failed = useStore(state, ({ ops }) => ops.filter((op) => op.state === 'failed').length);
+  const waiting = useStore(state, ({ ops }) =>
+    withWaiting ? ops.filter((op) => op.state !== 'failed').length : 0,
+  );
+  return { waiting, failed: failed + useUnreadableWork().length, drafts: useDraftCount() };
 }
 
 export function useUnsentCount(): number {

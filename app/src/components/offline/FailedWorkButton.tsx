@@ -7,7 +7,7 @@ import { useUnsentCounts } from '@/hooks/useUnsentCount';
 export function FailedWorkButton() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { failed } = useUnsentCounts();
+  const { failed } = useUnsentCounts({ withWaiting: false });
   if (failed === 0) return null;
   return (
     <IconButton

@@ -22,11 +22,11 @@ export function OfflineBanner() {
   const navigation = useAppNavigation();
   const isOnline = useIsOnline();
   const isSlow = useIsSendingSlowly();
-  const { waiting, failed, drafts } = useUnsentCounts();
+  const { waiting, failed, drafts } = useUnsentCounts({ withWaiting: !isOnline || isSlow });
 
   const facts = [
     failed > 0 && t('offline.banner.failed', { count: failed }),
-    waiting > 0 && (!isOnline || isSlow) && t('offline.banner.waiting', { count: waiting }),
+    waiting > 0 && t('offline.banner.waiting', { count: waiting }),
     drafts > 0 && t('offline.banner.drafts', { count: drafts }),
   ].filter(Boolean);
   if (isOnline && facts.length === 0) return null;

@@ -13,6 +13,8 @@ import type { Attempt } from './runner';
 import type { SteadyClock } from './steadyClock';
 import { uploadHandler } from './uploadHandler';
 
+const JUST_DONE_MS = 500;
+
 export function failureOf(error: unknown): OutboxFailure | undefined {
   const message = error instanceof Error ? error.message : String(error);
   if (error instanceof UnreachableError) return { cause: 'connection', message };
@@ -31,6 +33,9 @@ export function createDelivery(items: ItemCache, clock: SteadyClock) {
   async function send(op: OutboxOp, attempt: Attempt): Promise<Attachment | void> {
     const { id, moment } = op;
     const { signal } = attempt;
+    // The screen shows it first. Older work does not wait, as Android stops a hidden app's timers.
+    if ((op.kind === 'tick' || op.kind === 'comment') && clock.ageOf(moment.steady) < JUST_DONE_MS)
+      await new Promise((resolve) => setTimeout(resolve));
     if (clock.isInDoubt(moment.steady)) await clock.compareWithServer(() => fetchTime(signal));
     // The session may be another user's by now.
     if (signal.aborted) throw new UnreachableError();

@@ -1,28 +1,31 @@
 import { useTranslation } from 'react-i18next';
-import { DeferredWhenCovered } from '@/components/DeferredWhenCovered';
 import { DraftCards } from '@/components/drafts/DraftCards';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { Loading } from '@/components/ui/Loading';
 import { Screen } from '@/components/ui/Screen';
-import { useItemDetails } from '@/hooks/useItemDetails';
+import { useEntry, useItemFetch } from '@/hooks/useItemDetails';
 import type { ScreenProps } from '@/navigation/types';
 import { useService } from '@/store/config.store';
 import { useItemDrafts } from '@/store/drafts.store';
-import { ItemPage } from './ItemPage';
+import { ShownItem } from './ShownItem';
 
 export function DetailsScreen({ route }: ScreenProps<'Details'>) {
   const { t } = useTranslation();
   const { itemId, actionId } = route.params;
-  const { details, ...loading } = useItemDetails(itemId);
-  const service = useService(details?.item.serviceId);
+  const loading = useItemFetch(itemId);
+  const service = useService(useEntry(itemId)?.item.serviceId);
   const drafts = useItemDrafts(itemId);
 
-  if (details && service && !loading.isUnavailable) {
+  if (service && !loading.isUnavailable) {
     return (
-      <DeferredWhenCovered key={itemId}>
-        <ItemPage service={service} details={details} loading={loading} actionId={actionId} />
-      </DeferredWhenCovered>
+      <ShownItem
+        key={itemId}
+        itemId={itemId}
+        service={service}
+        loading={loading}
+        actionId={actionId}
+      />
     );
   }
 

@@ -11,7 +11,7 @@ import { useItemEditor } from '@/hooks/details/useItemEditor';
 import { usePageLinks } from '@/hooks/details/usePageLinks';
 import { useScannedAction } from '@/hooks/details/useScannedAction';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import type { useItemDetails } from '@/hooks/useItemDetails';
+import type { useItemFetch } from '@/hooks/useItemDetails';
 import type { ShownDetails } from '@/offline/outbox/overlay';
 import { describeError, isUnreachable } from '@/utils/describeError';
 import { formatDateTime } from '@/utils/format';
@@ -24,7 +24,7 @@ import { Toolbar } from './Toolbar';
 interface Props {
   service: ServiceConfig;
   details: ShownDetails;
-  loading: Omit<ReturnType<typeof useItemDetails>, 'details'>;
+  loading: ReturnType<typeof useItemFetch>;
   /** Of an action that a scanned code named. */
   actionId: string | undefined;
 }
