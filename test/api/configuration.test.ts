@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import { configurationChangeSchema, routes } from '@pindocket/contract';
 import { applyConfiguration } from '@pindocket/server/configuration/changeConfiguration';
 import pg from 'pg';
@@ -138,6 +139,41 @@ describe.each(BACKENDS)('the configuration on %s', (kind) => {
     const { id } = await tech.create('assets', { name: 'Chiller', manual });
     const filter = [{ field: 'manual', op: 'contains', value: manual.slice(-5) }];
     expect(await tech.list('assets', { filter })).toMatchObject([{ id }]);
+  });
+
+  test('500 options in a column, and a preset of long texts, are taken and still sort and filter', async () => {
+    const noise = (index, length) =>
+      createHash('shake256', { outputLength: length / 2 })
+        .update(String(index))
+        .digest('hex');
+    const options = Array.from({ length: 500 }, (_, index) => noise(index, 40));
+    const conditions = [1, 2, 3, 4].map((index) => ({
+      field: 'name',
+      op: 'neq',
+      value: noise(index, 4000),
+    }));
+    await change(({ assets }) => {
+      assets.fields.push({ key: 'make', label: 'Make', type: 'choice', options });
+      assets.listFields = ['make'];
+      assets.presetFilters = [{ id: 'others', name: 'Others', conditions }];
+    });
+    await server.backend.stores.items.tune();
+    const first = await tech.create('assets', { name: 'Chiller', make: options[3] });
+    const second = await tech.create('assets', { name: 'Boiler', make: options[400] });
+    const listed = await tech.list('assets', { filter: conditions.slice(0, 1), sort: 'make' });
+    expect(listed.map(({ id }) => id)).toEqual([first.id, second.id]);
+  });
+
+  test("an option's quotes and backslashes stay text in its column's index and sort", async () => {
+    const options = ["O'Neill'); --", 'A\\', '$1 ?'];
+    await change(({ assets }) => {
+      assets.fields.push({ key: 'make', label: 'Make', type: 'choice', options });
+      assets.listFields = ['make'];
+    });
+    await server.backend.stores.items.tune();
+    for (const make of options) await tech.create('assets', { name: 'Chiller', make });
+    const listed = await tech.list('assets', { sort: 'make' });
+    expect(listed.map(({ values }) => values.make)).toEqual(options);
   });
 
   test('the last administrator cannot be disabled', async () => {

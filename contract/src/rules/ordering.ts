@@ -29,15 +29,19 @@ export function readSort(service: ServiceShape, sort: string | undefined): Sort 
   return { field, descending: sort.startsWith('-') };
 }
 
+export function sortTextOf(text: string): string {
+  const start = [...foldText(text)].slice(0, SORT_TEXT_LENGTH);
+  // Padding puts Room 2 before Room 10.
+  return start.join('').replace(/\d+/g, (digits) => digits.replace(/^0+/, '').padStart(9, '0'));
+}
+
 function sortKeyOf(item: Sortable, field: FieldDef): SortKey {
   const value = valueOf(item, field.key);
   if (value === undefined) return null;
   if (typeof value !== 'string') return Number(value);
   if (field.type === 'date') return value;
   if (field.type === 'choice') return (field.options?.indexOf(value) ?? -1) + 1;
-  const start = [...foldText(item.lookupTitles[field.key] ?? value)].slice(0, SORT_TEXT_LENGTH);
-  // Padding puts Room 2 before Room 10.
-  return start.join('').replace(/\d+/g, (digits) => digits.replace(/^0+/, '').padStart(9, '0'));
+  return sortTextOf(item.lookupTitles[field.key] ?? value);
 }
 
 export const placeOf = (item: Sortable, sort: Sort | undefined): ListPlace => ({

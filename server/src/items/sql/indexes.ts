@@ -4,6 +4,7 @@ import {
   type PresetFilter,
   type ServiceDef,
   filterableFields,
+  isPeopleField,
   placeholdersIn,
   toTests,
 } from '@pindocket/contract';
@@ -11,7 +12,7 @@ import { type SqlBool, sql } from 'kysely';
 import type { Database } from '../../database/tables';
 import { SEARCH_TEXT_BEYOND_ASCII, charactersOf } from './contains';
 import { type Sql, allOf, indexed, isFoundBySearch, isWalkedByValue } from './expressions';
-import { sortKey } from './sortKey';
+import { plainSortKey } from './sortKey';
 import { passes } from './where';
 
 export const INDEX_PREFIX = 'field_';
@@ -27,19 +28,17 @@ interface Index {
 const LIST_ORDER = sql`sequence desc`;
 // Every reader goes through a GIN index's unsorted entries, and one writer in a while sorts them all in.
 const SHORT_PENDING_LIST = ' with (gin_pending_list_limit = 512)';
+// PostgreSQL keeps a definition in one page, which hundreds of options or a preset's long texts overflow.
+const MOST_DEFINITION_BYTES = 3000;
 const keyOf = (field: FieldDef) => sql`(${indexed(field)})`;
 
 export const partitionName = (service: ServiceDef): string => `items_of_${service.id}`;
 
 /**
  * One index finds a value's rows in list order, and a second walks that order for a range of values.
- * A text's second index holds its characters. The title's one index sorts by it.
+ * A text's second index holds its characters.
  */
 function fieldIndexes(field: FieldDef): Index[] {
-  if (field.key === 'title')
-    return [
-      { purpose: field.key, keys: [sql`(${sortKey({ field, descending: false })})`, LIST_ORDER] },
-    ];
   if (isFoundBySearch(field)) return [];
   const byValue = { purpose: field.key, keys: [keyOf(field), LIST_ORDER] };
   if (field.type === 'text')
@@ -49,6 +48,17 @@ function fieldIndexes(field: FieldDef): Index[] {
     byValue,
     { ...byValue, keys: [LIST_ORDER, keyOf(field)], where: sql`${indexed(field)} is not null` },
   ];
+}
+
+/**
+ * Sorts a table by one of its columns. A number or a date sorts by its field's index, and a person's
+ * name is no part of the row. A lookup's index serves those who may read all of its targets.
+ */
+function columnIndexes(service: ServiceDef, field: FieldDef): Index[] {
+  const isColumn = ['title', 'status', ...service.listFields].includes(field.key);
+  if (!isColumn || field.type === 'number' || field.type === 'date' || isPeopleField(field))
+    return [];
+  return [{ purpose: field.key, keys: [sql`(${plainSortKey(field)})`, LIST_ORDER] }];
 }
 
 /** Holds the rows that meet the preset's fixed conditions, keyed by what `$me` and `$today` compare. */
@@ -72,29 +82,32 @@ function presetIndexes(service: ServiceDef, { id, conditions }: PresetFilter): I
   ];
 }
 
-/** What follows `on` for each index that a service needs, by a name that changes when that does. */
+/** What follows `on` in the statement that creates the index. */
+function definitionOf(db: Database, service: ServiceDef, { keys, using, where }: Index): string {
+  // The builder writes values as escaped literals, since a definition takes no parameters.
+  let builder = db.schema.createIndex('any').on(partitionName(service)).expression(sql.join(keys));
+  if (using) builder = builder.using(using);
+  if (where) builder = builder.where(where.$castTo<SqlBool>());
+  const statement = builder.compile().sql + (using ? SHORT_PENDING_LIST : '');
+  return statement.slice(statement.indexOf(' on ') + ' on '.length);
+}
+
+/** The definition of each index that a service needs, by a name that changes when that does. */
 export function wantedIndexes(db: Database, service: ServiceDef): Map<string, Sql> {
   const indexes: Index[] = [
     { purpose: 'search', keys: [LIST_ORDER], where: SEARCH_TEXT_BEYOND_ASCII },
-    ...filterableFields(service).flatMap(fieldIndexes),
+    ...filterableFields(service).flatMap((field) => [
+      ...fieldIndexes(field),
+      ...columnIndexes(service, field),
+    ]),
     ...service.presetFilters.flatMap((preset) => presetIndexes(service, preset)),
   ];
-  return new Map(
-    indexes.map(({ purpose, keys, using, where }) => {
-      // The builder writes a condition's values as escaped literals, since a definition takes no parameters.
-      const whole = db.schema
-        .createIndex('any')
-        .on(partitionName(service))
-        .expression(sql.join(keys));
-      const typed = using ? whole.using(using) : whole;
-      const statement = (where ? typed.where(where.$castTo<SqlBool>()) : typed).compile().sql;
-      const definition =
-        statement.slice(statement.indexOf(' on ') + ' on '.length) +
-        (using ? SHORT_PENDING_LIST : '');
-      return [
-        `${INDEX_PREFIX}${purpose}_${hash('sha1', definition).slice(0, 12)}`,
-        sql.raw(definition),
-      ];
-    }),
-  );
+  const wanted = new Map<string, Sql>();
+  for (const index of indexes) {
+    const definition = definitionOf(db, service, index);
+    const name = `${INDEX_PREFIX}${index.purpose}_${hash('sha1', definition).slice(0, 12)}`;
+    if (Buffer.byteLength(definition) <= MOST_DEFINITION_BYTES)
+      wanted.set(name, sql.raw(definition));
+  }
+  return wanted;
 }

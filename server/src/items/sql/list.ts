@@ -64,6 +64,16 @@ function hasOrderedIndex({ needles = [], tests = [] }: ItemQuery): boolean {
   return tests.length === 0 || tests.some(isServedInOrder);
 }
 
+/**
+ * A filter often follows a status or a name: no job that is due next week is closed yet. The planner
+ * cannot know, and would walk that column's index past every closed job. `coalesce` hides it.
+ */
+function keyWithin({ needles = [], tests = [] }: ItemQuery, sort: ItemSort): Sql {
+  const isFiltered = needles.length + tests.length > 0;
+  const isNamed = sort.field.type === 'choice' || sort.field.type === 'lookup';
+  return isFiltered && isNamed ? sql`coalesce(${sortKey(sort)})` : sortKey(sort);
+}
+
 /** The rows that have a key, then the blank ones: two walks that one index serves in either direction. */
 async function sorted(
   db: Database,
@@ -71,7 +81,7 @@ async function sorted(
   sort: ItemSort,
   { limit, after }: PageRequest,
 ) {
-  const key = sortKey(sort);
+  const key = keyWithin(query, sort);
   const keyed = [whereFor(query), sql`${key} is not null`];
   const blank = [whereFor(query), sql`${key} is null`];
   if (after?.key === null) blank.push(...olderThan(after.sequence));
