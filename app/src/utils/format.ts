@@ -9,7 +9,7 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { getLocales } from 'expo-localization';
 import { t } from '@/i18n';
 
-export const deviceLocale = (): string => getLocales()[0].languageTag;
+const deviceLocale = (): string => getLocales()[0].languageTag;
 
 export const decimalMark = (): DecimalMark =>
   getLocales()[0].decimalSeparator === ',' ? ',' : '.';
