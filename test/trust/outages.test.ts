@@ -112,6 +112,16 @@ test('with its database connections cut mid-save, it says so, stores no half, an
   expect((await phone.save(job, { priority: 5 }, 'cut-1')).body.item.version).toBe(2);
 });
 
+test('a write that fails with the commit already on its way is reported, and stores no half', async () => {
+  const job = await phone.create('jobs', { summary: 'Unrecorded' });
+  await database.query('alter table history add constraint broken check (false) not valid');
+  const answer = await phone.save(job, { priority: 5 }, 'failed-1');
+  await database.query('alter table history drop constraint broken');
+  expect(answer.status).toBe(500);
+  expect((await phone.details(job.id)).item).toEqual(job);
+  expect((await phone.save(job, { priority: 5 }, 'failed-1')).body.item.version).toBe(2);
+});
+
 test('neither its log nor its database holds a code or a token', async () => {
   const code = await installation.invite('mate');
   const body = { domainId: 'plant-a', userId: 'mate', deviceId: 'phone', code };

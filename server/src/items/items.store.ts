@@ -54,7 +54,7 @@ export interface ItemStore {
   count(query: ItemQuery, cap: number): Promise<number>;
   revisions(query: ItemQuery, limit: number): Promise<Revisions>;
   nextSequences(count: number): Promise<number[]>;
-  /** This and `update` throw an `invalid_values` problem where a tag is taken. */
+  /** A taken tag fails the transaction with `invalid_values`. `update` throws that at once. */
   insert(service: ItemService, items: readonly DataItem[]): Promise<void>;
   update(service: ItemService, items: readonly DataItem[]): Promise<void>;
   raiseRevision(service: ItemService, item: DataItem): Promise<void>;

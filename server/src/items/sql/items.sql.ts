@@ -7,7 +7,7 @@ import { writeAhead, writeNow } from '../../database/pipeline';
 import { sequencesIn } from '../itemIds';
 import type { ItemService, ItemStore } from '../items.store';
 import { tagTaken } from '../tags';
-import { type Sql, inService, indexed } from './expressions';
+import { inService, indexed } from './expressions';
 import { listRows } from './list';
 import { addPartition, tunePartitions } from './partitions';
 import { listRevisions } from './revisions';
@@ -18,10 +18,6 @@ const LOCKS = { update: sql`for no key update`, share: sql`for share` };
 
 const asRows = (service: ItemService, items: readonly DataItem[]) =>
   sql`jsonb_populate_recordset(null::items, ${jsonb(items.map((item) => rowFrom(service, item)))})`;
-
-// A taken tag must be thrown at once, for the caller to say which item it belongs to.
-const write = (db: Database, service: ItemService, statement: Sql) =>
-  service.tagField ? writeNow(db, statement, () => tagTaken(service)) : writeAhead(db, statement);
 
 export const itemsSql = (db: Database): ItemStore => ({
   async find(service, ids, lock) {
@@ -52,13 +48,16 @@ export const itemsSql = (db: Database): ItemStore => ({
     return rows.map(({ nextval }) => nextval);
   },
 
-  insert: async (service, items) =>
-    write(db, service, sql`insert into items select * from ${asRows(service, items)} ${PREPARED}`),
+  insert: (service, items) =>
+    writeAhead(db, sql`insert into items select * from ${asRows(service, items)} ${PREPARED}`, () =>
+      tagTaken(service),
+    ),
 
-  update: async (service, items) =>
-    write(
+  update(service, items) {
+    // A taken tag is thrown at once, for a caller with many items to say which one it was.
+    const write = service.tagField ? writeNow : writeAhead;
+    return write(
       db,
-      service,
       sql`
         update items
         set (revision, deleted, status, tag_key, search_text, folded, record) =
@@ -67,7 +66,9 @@ export const itemsSql = (db: Database): ItemStore => ({
         where items.${inService(service)} and items.sequence = new.sequence
           and items.sequence ${oneOf(items.map(({ sequence }) => sequence))}
         ${items.length === 1 ? PREPARED : sql``}`,
-    ),
+      () => tagTaken(service),
+    );
+  },
 
   async raiseRevision(service, { sequence }) {
     await writeAhead(
