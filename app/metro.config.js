@@ -6,5 +6,6 @@ const config = getDefaultConfig(__dirname);
 config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: false, inlineRequires: false },
 });
+config.transformer.babelTransformerPath = require.resolve('./metro.transformer');
 
 module.exports = config;

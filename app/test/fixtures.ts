@@ -3,8 +3,8 @@ import {
   type ServiceConfig,
   type UserConfig,
   serviceConfigSchema,
+  type z,
 } from '@pindocket/contract';
-import type { z } from 'zod';
 
 export const aService = (
   changes: Partial<z.input<typeof serviceConfigSchema>> = {},

@@ -1,5 +1,5 @@
-import { z } from 'zod';
 import { dataItemSchema } from './model/item';
+import * as z from './zod';
 
 /** The one catalogue of errors: each code's HTTP status and its default message. */
 export const PROBLEMS = {

@@ -1,3 +1,4 @@
+export * as z from './zod';
 export * from './errors';
 export * from './limits';
 export * from './model/attachment';

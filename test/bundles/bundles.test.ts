@@ -39,8 +39,14 @@ describe.each(await exportBundles())('the $platform production bundle', (bundle)
     expect(sources).not.toContain(`${paper}/index.js`);
   });
 
-  test('is Hermes bytecode of under 5.55 MB', () => {
+  test("takes zod through the contract, which leaves out zod's other languages", () => {
+    expect(sources.filter((source) => source.includes('/node_modules/zod/'))).toEqual([]);
+    expect(bytecode.includes('Invalid input: expected')).toBe(true);
+    expect(bytecode.includes('Ongeldige invoer')).toBe(false);
+  });
+
+  test('is Hermes bytecode of under 5 MB', () => {
     expect(bytecode.toString('hex', 0, 8)).toBe(HERMES_MAGIC);
-    expect(bytecode.length).toBeLessThan(5_550_000);
+    expect(bytecode.length).toBeLessThan(5_000_000);
   });
 });

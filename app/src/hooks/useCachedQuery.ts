@@ -1,7 +1,7 @@
+import type { z } from '@pindocket/contract';
 import { NavigationContext } from '@react-navigation/native';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useContext, useEffect, useEffectEvent } from 'react';
-import type { z } from 'zod';
 import { needNetwork } from '@/offline/queryClient';
 import { useWorkspace } from '@/store/workspace.store';
 import { useManualRefresh } from './useManualRefresh';

@@ -1,5 +1,5 @@
+import { z } from '@pindocket/contract';
 import { useEffect, useState } from 'react';
-import { z } from 'zod';
 import { createRecordStore } from '@/offline/recordStore';
 
 const typed = createRecordStore('typedComments', z.string());

@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import type { z } from '@pindocket/contract';
 import { create } from 'zustand';
 import { currentWorkspace, useWorkspaceStore } from '@/store/workspace.store';
 import { explainNotStored } from './notStored';

@@ -1,5 +1,4 @@
-import { Problem } from '@pindocket/contract';
-import { z } from 'zod';
+import { Problem, z } from '@pindocket/contract';
 import { revokeSession } from '@/api/session.api';
 import { getAdapters } from '@/device/adapters';
 import { createTurns } from '@/offline/storage/inTurn';

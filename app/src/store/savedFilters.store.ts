@@ -1,5 +1,5 @@
+import { z } from '@pindocket/contract';
 import { randomUUID } from 'expo-crypto';
-import { z } from 'zod';
 import { useShallow } from 'zustand/react/shallow';
 import { createRecordStore } from '@/offline/recordStore';
 import { type CustomFilter, customFilterSchema } from '@/utils/filterRows';

@@ -1,5 +1,4 @@
-import { registrationSchema } from '@pindocket/contract';
-import { z } from 'zod';
+import { registrationSchema, z } from '@pindocket/contract';
 import { getAdapters } from '@/device/adapters';
 import { parseStored } from '@/offline/storage/storedJson';
 

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from '@pindocket/contract';
 import { create } from 'zustand';
 import { getAdapters } from '@/device/adapters';
 import type { LocationAccess } from '@/device/place.adapters';

@@ -6,8 +6,8 @@ import {
   type Operator,
   cleanValue,
   conditionsSchema,
+  z,
 } from '@pindocket/contract';
-import { z } from 'zod';
 import { t } from '@/i18n';
 import { describeFault } from './fieldFaults';
 import { formatValue } from './format';

@@ -1,5 +1,4 @@
-import { type InboxMessage, LIMITS, inboxMessageSchema } from '@pindocket/contract';
-import { z } from 'zod';
+import { type InboxMessage, LIMITS, inboxMessageSchema, z } from '@pindocket/contract';
 
 export const inboxStateSchema = z.object({
   /** The server's newest messages, as last read from it. */

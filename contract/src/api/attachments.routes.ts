@@ -1,6 +1,6 @@
-import { z } from 'zod';
 import { attachmentLabelSchema, attachmentSchema } from '../model/attachment';
 import { ageSchema, referenceSchema } from '../model/primitives';
+import * as z from '../zod';
 import { defineRoutes, idParams } from './route';
 
 const attachmentParams = idParams.extend({ attachmentId: referenceSchema });

@@ -1,7 +1,7 @@
-import { z } from 'zod';
 import { configurationChangeSchema, configurationSchema } from '../model/configuration';
 import { geoPointSchema } from '../model/item';
 import { nameSchema, okSchema, timestampSchema } from '../model/primitives';
+import * as z from '../zod';
 import { defineRoutes, idParams } from './route';
 
 export const CONSOLE_CODE_MINUTES = 15;

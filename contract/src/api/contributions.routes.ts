@@ -1,8 +1,8 @@
-import { z } from 'zod';
 import { LIMITS } from '../limits';
 import { CHECK_RESULTS, checklistEntrySchema } from '../model/checklist';
 import { commentSchema } from '../model/comment';
 import { ageSchema, clientIdSchema, referenceSchema, textSchema } from '../model/primitives';
+import * as z from '../zod';
 import { defineRoutes, idParams } from './route';
 
 export const contributionRoutes = defineRoutes({

@@ -1,7 +1,7 @@
-import { z } from 'zod';
 import { LIMITS } from '../limits';
 import { forwardSchema, inboxMessageSchema } from '../model/inbox';
 import { clientIdSchema, nameSchema, referenceSchema, textSchema } from '../model/primitives';
+import * as z from '../zod';
 import { pageQuery } from './items.routes';
 import { API_PREFIX, defineRoutes, idParams } from './route';
 

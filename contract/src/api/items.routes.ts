@@ -1,10 +1,10 @@
-import { z } from 'zod';
 import { DEFAULT_PAGE_SIZE, LIMITS } from '../limits';
 import { itemDetailsSchema } from '../model/details';
 import { conditionsSchema, sortSchema } from '../model/filter';
 import { historyEntrySchema } from '../model/history';
 import { dataItemSchema } from '../model/item';
 import { referenceSchema } from '../model/primitives';
+import * as z from '../zod';
 import { defineRoutes, idParams, jsonParam } from './route';
 
 export const pageQuery = z.object({

@@ -1,8 +1,8 @@
-import { z } from 'zod';
 import { LIMITS } from '../limits';
 import { itemDetailsSchema } from '../model/details';
 import { dataItemSchema } from '../model/item';
 import { referenceSchema, timestampSchema } from '../model/primitives';
+import * as z from '../zod';
 import { defineRoutes, idParams } from './route';
 
 /** How many items one request may name. */

@@ -1,4 +1,3 @@
-import { z } from 'zod';
 import { dataItemSchema, layoutPinSchema } from '../model/item';
 import {
   POSITIONS_PER_BATCH,
@@ -7,6 +6,7 @@ import {
   positionReportSchema,
 } from '../model/layout';
 import { ageSchema, keySchema, nameSchema, okSchema, referenceSchema } from '../model/primitives';
+import * as z from '../zod';
 import { defineRoutes, idParams } from './route';
 
 export const placeRoutes = defineRoutes({

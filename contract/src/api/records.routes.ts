@@ -1,9 +1,9 @@
-import { z } from 'zod';
 import { LIMITS } from '../limits';
 import { itemDetailsSchema } from '../model/details';
 import { geoPointSchema } from '../model/item';
 import { okSchema, referenceSchema } from '../model/primitives';
 import { jobTemplateSchema } from '../model/service';
+import * as z from '../zod';
 import { itemPageSchema, pageQuery, selectionQuery } from './items.routes';
 import { defineRoutes, idParams, jsonParam } from './route';
 

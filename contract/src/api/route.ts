@@ -1,5 +1,5 @@
-import { z } from 'zod';
 import { referenceSchema } from '../model/primitives';
+import * as z from '../zod';
 
 export const API_PREFIX = '/api';
 

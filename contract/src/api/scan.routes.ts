@@ -1,7 +1,7 @@
-import { z } from 'zod';
 import { itemDetailsSchema } from '../model/details';
 import { referenceSchema } from '../model/primitives';
 import { MAX_SCAN_LENGTH, scanTargetSchema } from '../model/qrRoute';
+import * as z from '../zod';
 import { defineRoutes } from './route';
 
 export const scanRoutes = defineRoutes({

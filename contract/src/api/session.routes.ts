@@ -1,8 +1,8 @@
-import { z } from 'zod';
 import { LIMITS } from '../limits';
 import { userConfigSchema } from '../model/configuration';
 import { nameSchema, okSchema, textSchema } from '../model/primitives';
 import { personSchema } from '../model/user';
+import * as z from '../zod';
 import { defineRoutes } from './route';
 
 export const sessionRoutes = defineRoutes({

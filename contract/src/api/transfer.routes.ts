@@ -1,5 +1,5 @@
-import { z } from 'zod';
 import { importOptionsSchema, importReportSchema } from '../model/transfer';
+import * as z from '../zod';
 import { selectionQuery } from './items.routes';
 import { defineRoutes, idParams, jsonParam } from './route';
 

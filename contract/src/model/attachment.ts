@@ -1,5 +1,5 @@
-import { z } from 'zod';
 import { LIMITS } from '../limits';
+import * as z from '../zod';
 import { clientIdSchema, textSchema, timestampSchema } from './primitives';
 
 export const ATTACHMENT_TYPES = ['photo', 'video', 'document', 'audio', 'signature'] as const;

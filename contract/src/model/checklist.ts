@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from '../zod';
 import { timestampSchema } from './primitives';
 
 /** An entry is ticked, or asks for Pass, Fail or N/A. */

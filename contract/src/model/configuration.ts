@@ -1,5 +1,5 @@
-import { z } from 'zod';
 import { isTimeZone } from '../rules/days';
+import * as z from '../zod';
 import { basemapSchema, layoutSchema } from './layout';
 import { keySchema, nameSchema, textSchema } from './primitives';
 import { qrRouteSchema } from './qrRoute';

@@ -1,5 +1,5 @@
-import { z } from 'zod';
 import { LIMITS } from '../limits';
+import * as z from '../zod';
 import { keySchema, nameSchema, textSchema } from './primitives';
 
 /** The built-in lookup target that lists the installation's users. */

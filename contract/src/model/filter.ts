@@ -1,5 +1,5 @@
-import { z } from 'zod';
 import { LIMITS } from '../limits';
+import * as z from '../zod';
 import { fieldValueSchema } from './field';
 import { keySchema, nameSchema } from './primitives';
 

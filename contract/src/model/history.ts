@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from '../zod';
 import { fieldValueSchema } from './field';
 import { timestampSchema } from './primitives';
 

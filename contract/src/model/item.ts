@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from '../zod';
 import { valuesSchema } from './field';
 import { referenceSchema, timestampSchema } from './primitives';
 

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from '../zod';
 import { type DataItem, geoPointSchema } from './item';
 import { ageSchema, textSchema } from './primitives';
 

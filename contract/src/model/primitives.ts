@@ -1,5 +1,5 @@
-import { z } from 'zod';
 import { LIMITS } from '../limits';
+import * as z from '../zod';
 
 // PostgreSQL can store neither a NUL nor half of a surrogate pair.
 const UNSTORABLE = /\0|[\ud800-\udbff](?![\udc00-\udfff])|(?:^|[^\ud800-\udbff])[\udc00-\udfff]/;

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from '../zod';
 import { conditionsSchema } from './filter';
 import { keySchema, nameSchema } from './primitives';
 

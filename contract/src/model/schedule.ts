@@ -1,5 +1,5 @@
-import { z } from 'zod';
 import { shiftDay } from '../rules/days';
+import * as z from '../zod';
 import { conditionsSchema } from './filter';
 import { daySchema, keySchema, nameSchema } from './primitives';
 import { jobTemplateSchema } from './service';

@@ -1,5 +1,5 @@
-import { z } from 'zod';
 import { LIMITS } from '../limits';
+import * as z from '../zod';
 import { CHECK_KINDS } from './checklist';
 import { fieldDefSchema, valuesSchema } from './field';
 import { conditionsSchema, presetFilterSchema } from './filter';

@@ -1,5 +1,5 @@
-import { z } from 'zod';
 import { problemSchema } from '../errors';
+import * as z from '../zod';
 import { changeSchema } from './history';
 import { nameSchema } from './primitives';
 

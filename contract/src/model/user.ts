@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from '../zod';
 import { keySchema, nameSchema, timestampSchema, userIdSchema } from './primitives';
 
 export const userSchema = z.strictObject({

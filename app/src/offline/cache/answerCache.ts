@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from '@pindocket/contract';
 import { type Folder, emptyFolder } from '../storage/folder';
 import { createTurns } from '../storage/inTurn';
 import { MAX_VALUE_BYTES, bytesOf, readCached } from '../storage/storedJson';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from '@pindocket/contract';
 import type { Folder } from '../storage/folder';
 import { bytesOf, parseStored } from '../storage/storedJson';
 import { type Chunk, type Chunks, nameOf } from './chunks';

@@ -1,5 +1,4 @@
-import { type ItemDetails, dataItemSchema, itemDetailsSchema } from '@pindocket/contract';
-import { z } from 'zod';
+import { type ItemDetails, dataItemSchema, itemDetailsSchema, z } from '@pindocket/contract';
 
 /** Why an item is on the phone, in the order in which they load: own work, seen lately, or marked. */
 export const TIERS = ['work', 'seen', 'items'] as const;

@@ -1,5 +1,4 @@
-import { holdingSchema, timestampSchema } from '@pindocket/contract';
-import { z } from 'zod';
+import { holdingSchema, timestampSchema, z } from '@pindocket/contract';
 import { createStore } from 'zustand/vanilla';
 import type { Folder } from '../storage/folder';
 import { readCached } from '../storage/storedJson';

@@ -1,6 +1,5 @@
-import { LIMITS, Problem, type UploadPayload, minutesExceeded } from '@pindocket/contract';
+import { LIMITS, Problem, type UploadPayload, minutesExceeded, z } from '@pindocket/contract';
 import { randomUUID } from 'expo-crypto';
-import { z } from 'zod';
 import { getAdapters } from '@/device/adapters';
 import type { Picture } from '@/device/media/pictures';
 import { t } from '@/i18n';

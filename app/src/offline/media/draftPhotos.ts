@@ -1,5 +1,4 @@
-import { momentSchema, uploadPayloadSchema } from '@pindocket/contract';
-import { z } from 'zod';
+import { momentSchema, uploadPayloadSchema, z } from '@pindocket/contract';
 import { outbox } from '../outbox/outbox';
 import { createRecordStore } from '../recordStore';
 import { createTurns } from '../storage/inTurn';

@@ -1,5 +1,4 @@
-import { LIMITS, type Moment } from '@pindocket/contract';
-import { z } from 'zod';
+import { LIMITS, type Moment, z } from '@pindocket/contract';
 import type { Folder } from '../storage/folder';
 import { readCached } from '../storage/storedJson';
 

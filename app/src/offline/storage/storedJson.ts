@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import type { z } from '@pindocket/contract';
 import type { Folder } from './folder';
 
 /** Android cannot read back a value of over 2 MB, so nothing comes near that. */

@@ -6,9 +6,9 @@ import {
   actionDefSchema,
   dataItemSchema,
   fieldDefSchema,
+  z,
 } from '@pindocket/contract';
 import { randomUUID } from 'expo-crypto';
-import { z } from 'zod';
 
 const valuesSchema = z.record(z.string(), z.union([z.string(), z.number(), z.boolean(), z.null()]));
 

@@ -1,0 +1,25 @@
+// The parts of zod that the contract and the app use. A phone carries only what these reach.
+export {
+  NEVER,
+  array,
+  base64,
+  boolean,
+  coerce,
+  discriminatedUnion,
+  email,
+  enum,
+  int,
+  iso,
+  literal,
+  null,
+  number,
+  object,
+  record,
+  strictObject,
+  string,
+  tuple,
+  undefined,
+  union,
+  unknown,
+} from 'zod';
+export type { ZodType, infer, input, output } from 'zod';
