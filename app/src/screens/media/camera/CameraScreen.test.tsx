@@ -3,6 +3,8 @@ import { getRecordingPermissionsAsync } from 'expo-audio';
 import { Camera } from 'expo-camera';
 import { phoneVideo } from '@/device/media/phoneVideo';
 import { navigationRef } from '@/navigation/navigationRef';
+import { sweepUnsentFiles } from '@/offline/media/sweep';
+import { restart } from '../../../../test/details';
 import { ITEM, phoneWith, pushScreen, queuedPayloads } from '../../../../test/media';
 import { endSession, launchOn, registerAgain } from '../../../../test/sessionEnd';
 import { CameraScreen } from './CameraScreen';
@@ -117,6 +119,15 @@ test('such a video is deleted only when its user says so', async () => {
   await press('Close');
   await press('Discard');
   await waitFor(() => expect(files.stored.size).toBe(0));
+});
+
+test('such a video outlasts an app that unmounts its screens as it closes, as on Android', async () => {
+  const { full, ...adapters } = await filmOntoFullStorage();
+  full.mockRestore();
+  await restart({ adapters });
+  await sweepUnsentFiles();
+  const [queued] = await queuedPayloads();
+  expect(adapters.files.stored.get(queued?.file ?? '')).toBe('file:///cache/clip.mov');
 });
 
 test('a 401 while filming loses no video', async () => {
