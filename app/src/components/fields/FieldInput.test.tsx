@@ -76,6 +76,16 @@ test('a day of long ago is reached by its year', async () => {
   expect(onChange).toHaveBeenLastCalledWith('1996-02-29');
 });
 
+test.each(['0001-01-01', '9999-12-31'])('the imported day %s can be replaced', async (day) => {
+  const onChange = await renderField({ type: 'date' }, day);
+  await press(/^Field, /);
+  await press(/^\w+ \d+$/);
+  const lastYear = new Date().getFullYear() - 1;
+  await press(String(lastYear), 'radio');
+  await press(/^15 /, 'radio');
+  expect(onChange).toHaveBeenLastCalledWith(expect.stringMatching(`^${lastYear}-..-15$`));
+});
+
 test('a lookup picks an item by searching, and shows its title', async () => {
   const items = [anItem({ id: 'JOB-2', title: 'Leaking tap' }), anItem()];
   stubRoute(routes.listItems, ({ query: { search = '' } }) => ({

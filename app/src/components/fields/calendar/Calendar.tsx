@@ -8,7 +8,7 @@ import { Typography } from '@/components/ui/Typography';
 import { TOUCH_TARGET, spacing } from '@/theme';
 import { formatFullDay, formatMonth, formatWeekday } from '@/utils/format';
 import { Cell, shareOfRow } from './Cell';
-import { monthOf, shiftMonth, weeksAround, yearOf } from './months';
+import { monthOf, openingMonth, shiftMonth, weeksAround, yearOf } from './months';
 
 const WEEK = 7;
 const YEAR_COLUMNS = 4;
@@ -81,7 +81,7 @@ function Years({ month, day, today, onPick }: PageProps) {
 /** Picks a day, with targets for a gloved hand. Its title turns the page of days into one of years. */
 export function Calendar(props: Props) {
   const { t } = useTranslation();
-  const [month, setMonth] = useState(monthOf(props.day ?? props.today));
+  const [month, setMonth] = useState(openingMonth(props.day, props.today));
   const [page, setPage] = useState<'days' | 'years'>('days');
   const turn = (pages: number) =>
     setMonth(shiftMonth(month, pages * (page === 'days' ? 1 : 12 * YEARS_A_PAGE)));

@@ -7,12 +7,17 @@ export const yearOf = (day: string): number => new Date(day).getUTCFullYear();
 
 const [FIRST_YEAR, LAST_YEAR] = [1000, 9998];
 
+const isInReach = (year: number) => year >= FIRST_YEAR && year <= LAST_YEAR;
+
+/** Registers write "never" as the year 1 or 9999, from which no page leads back to the present. */
+export const openingMonth = (day: string | undefined, today: string): string =>
+  monthOf(day !== undefined && isInReach(yearOf(day)) ? day : today);
+
 /** It stays put where it would leave the years of four digits. */
 export function shiftMonth(month: string, months: number): string {
   const date = new Date(month);
   date.setUTCMonth(date.getUTCMonth() + months);
-  const year = date.getUTCFullYear();
-  return year < FIRST_YEAR || year > LAST_YEAR ? month : date.toISOString().slice(0, 10);
+  return isInReach(date.getUTCFullYear()) ? date.toISOString().slice(0, 10) : month;
 }
 
 /** The six weeks that can hold any month. `firstWeekday` is 0 for Sunday. */
