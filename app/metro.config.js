@@ -7,5 +7,7 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: false, inlineRequires: false },
 });
 config.transformer.babelTransformerPath = require.resolve('./metro.transformer');
+// Paper is given Ionicons, yet takes this optional set, with its 1.3 MB font, wherever it can find it.
+config.resolver.blockList.push(/@expo[\\/]vector-icons[\\/].*MaterialCommunityIcons/);
 
 module.exports = config;

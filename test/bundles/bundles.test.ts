@@ -22,15 +22,19 @@ describe.each(await exportBundles())('the $platform production bundle', (bundle)
     expect(bytecode.includes('arbour')).toBe(false);
   });
 
-  test("carries only the fonts in use, and Paper's default icons", () => {
+  test('carries only the fonts in use', () => {
     expect(fonts).toEqual([
       'Ionicons',
-      // Paper requires this set even when it is given another. The app never loads it.
-      'MaterialCommunityIcons',
       'Poppins_400Regular',
       'Poppins_500Medium',
       'Poppins_600SemiBold',
     ]);
+  });
+
+  test("has none of Paper's components that draw Material icons, whose font is left out", () => {
+    const drawingThem =
+      /react-native-paper\/.*\/(AppbarBackIcon|Checkbox|Chip|DataTable|ListAccordion|RadioButton|Searchbar|Snackbar)/;
+    expect(sources.filter((source) => drawingThem.test(source))).toEqual([]);
   });
 
   test("leaves out Paper's index, which brings every component with it", () => {
